@@ -2,7 +2,17 @@ import type { RulesetData, RulesetInfo } from '@/logic/ruleset/schema';
 
 import type { Located, RulesetFile } from './types';
 
-export type CollectionName = Exclude<keyof RulesetData, 'ruleset'>;
+export const COLLECTION_NAMES = [
+  'warbands',
+  'profiles',
+  'equipment',
+  'skills',
+  'spells',
+  'mounts',
+  'rules',
+] as const;
+
+type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 /** Returns the records of `collectionName` from all `files`, each with its location. */
 export function locateRecords<Name extends CollectionName>(
@@ -39,4 +49,19 @@ export function locateItems<Item>(array: Located<Item[] | undefined>): Located<I
     jsonPath: `${array.jsonPath}[${index}]`,
     value,
   }));
+}
+
+/** Returns the field `key` of each item of `array`. */
+export function locateItemFields<Item, Key extends keyof Item & string>(
+  array: Located<Item[] | undefined>,
+  key: Key,
+): Located<Item[Key]>[] {
+  return locateItems(array).map((item) => locateField(item, key));
+}
+
+/** Returns the `ruleIds` of each warband, profile and mount, as one array per record. */
+export function locateRuleIdLists(files: RulesetFile[]): Located<string>[][] {
+  return (['warbands', 'profiles', 'mounts'] as const)
+    .flatMap((collectionName) => locateRecords(files, collectionName))
+    .map((record) => locateItems(locateField(record, 'ruleIds')));
 }

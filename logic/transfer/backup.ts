@@ -13,15 +13,20 @@ export const BACKUP_MIME_TYPE = 'application/json';
 const BACKUP_FORMAT = 'musterhorn-backup';
 const BACKUP_VERSION = 1;
 
+/** Converts an offset to UTC, because lists are ordered by comparing timestamps as text. */
+const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString());
+
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.object({ version: z.int().positive() });
-const bodySchema = z.object({ createdAt: z.iso.datetime(), lists: z.array(z.unknown()) });
+const bodySchema = z.object({ createdAt: timestampSchema, lists: z.array(z.unknown()) });
 
 const backupListSchema = listContentSchema.extend({
   id: idSchema,
   notes: notesSchema,
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 export type BackupList = z.infer<typeof backupListSchema>;

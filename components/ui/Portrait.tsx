@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { getGameIconPath } from '@/assets/getGameIconPath';
+import { GAME_ICON_SIZE } from '@/constants/crest';
+import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
+import { colors, defaultWarbandColors, radii } from '@/constants/theme';
+import type { Mount, UnitProfile, Warband } from '@/logic/ruleset/schema';
+
+const ICON_SCALE = 0.64;
+
+interface PortraitProps {
+  /** Null for a profile that a data update removed. */
+  subject: UnitProfile | Mount | null;
+  warband: Warband | null;
+  size?: number;
+  dimmed?: boolean;
+}
+
+function getDefaultIcon(subject: UnitProfile | Mount | null): string {
+  if (!subject) return DEFAULT_GAME_ICONS.unknown;
+  return 'archetype' in subject ? DEFAULT_GAME_ICONS[subject.archetype] : DEFAULT_GAME_ICONS.mount;
+}
+
+export function Portrait({
+  subject,
+  warband,
+  size = 46,
+  dimmed = false,
+}: PortraitProps): ReactElement {
+  const warbandColor = warband?.color ?? defaultWarbandColors.color;
+  const backgroundColor = dimmed || !subject ? colors.outlineDisabled : warbandColor;
+  const iconSize = size * ICON_SCALE;
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Svg width={iconSize} height={iconSize} viewBox={`0 0 ${GAME_ICON_SIZE} ${GAME_ICON_SIZE}`}>
+        <Path
+          d={getGameIconPath(subject?.icon, getDefaultIcon(subject))}
+          fill={colors.textOnBackground}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    boxShadow: `0 0 0 1.5px ${colors.outline}`,
+  },
+});

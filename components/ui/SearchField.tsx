@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  /** The placeholder and the accessible name. */
+  label: string;
+  query: string;
+  onChangeQuery: (query: string) => void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  label,
+  query,
+  onChangeQuery,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.box}>
+      <Icon name="search" color="textMutedOnBackground" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textMutedOnBackground}
+        selectionColor={colors.selection}
+        keyboardAppearance="dark"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        value={query}
+        onChangeText={onChangeQuery}
+        style={styles.input}
+      />
+      {query !== '' && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeQuery('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.controlBackground,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    fontFamily: fonts.body,
+    fontSize: 16,
+    color: colors.textOnBackground,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -13,17 +13,20 @@ export const FEEDBACK_CATEGORIES = ['question', 'bug'] as const;
 /** The request header that carries the message id. */
 export const MESSAGE_ID_HEADER = 'Idempotency-Key';
 
-/** Trims `text` and removes its control characters other than line feed and tab. */
-export function normalizeMessageText(text: string): string {
-  return text.replace(/[^\P{Cc}\n\t]/gu, '').trim();
-}
+/** The error messages of the text fields; each is a translation key under `contact.errors`. */
+export const FEEDBACK_FIELD_ERRORS = [
+  'messageTooShort',
+  'messageTooLong',
+  'replyToInvalid',
+] as const;
 
 const categorySchema = z.enum(FEEDBACK_CATEGORIES);
 
-// The error messages of the next two schemas are translation keys under `contact.errors`.
+/** Control characters other than line feed and tab are removed. */
 const messageTextSchema = z
   .string()
-  .overwrite(normalizeMessageText)
+  .overwrite((text) => text.replace(/[^\P{Cc}\n\t]/gu, ''))
+  .trim()
   .refine((text) => countCodePoints(text) >= MIN_MESSAGE_LENGTH, 'messageTooShort')
   .refine((text) => countCodePoints(text) <= MAX_MESSAGE_LENGTH, 'messageTooLong');
 

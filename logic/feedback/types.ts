@@ -14,3 +14,6 @@ export type FeedbackDraft = z.output<typeof feedbackFormSchema>;
 /** `accepted` is a 2xx response, `rejected` a 4xx response and `serverError` any other. */
 export type FeedbackDeliveryResult =
   'accepted' | 'rejected' | 'serverError' | 'networkError' | 'timeout';
+
+/** The outcome of the player's last action on the Contact screen. */
+export type ContactNotice = FeedbackMessageState | 'saveFailed' | 'deleteFailed';

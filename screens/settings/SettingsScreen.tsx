@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AboutPanel } from '@/components/settings/AboutPanel';
+import { InfoCard } from '@/components/settings/InfoCard';
+import { LanguageCard } from '@/components/settings/LanguageCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useScreenNavigation } from '@/hooks/useScreenNavigation';
+import { useServices } from '@/hooks/useServices';
+import { useSettings } from '@/hooks/useSettings';
+import { BackupSection } from '@/screens/transfer/BackupSection';
+
+import { HelpSection } from './HelpSection';
+
+const PRIVACY_ITEMS = [
+  { key: 'tracking', icon: 'visibility-off' },
+  { key: 'lists', icon: 'smartphone' },
+  { key: 'network', icon: 'wifi-off' },
+] as const;
+
+const CREDIT_ITEMS = [
+  { key: 'art', icon: 'shield' },
+  { key: 'fonts', icon: 'text-fields' },
+  { key: 'icons', icon: 'interests' },
+  { key: 'text', icon: 'translate' },
+] as const;
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useScreenNavigation();
+  const { appInfo } = useServices();
+  const { settings, updateSettings } = useSettings();
+  return (
+    <Screen title={t('settings.title')} onBack={navigation.goBack}>
+      <ScreenScrollView>
+        <AboutPanel appVersion={appInfo.version} edition={appInfo.edition} />
+        <HelpSection
+          onBrowse={() => navigation.push('/browse')}
+          onContact={() => navigation.push('/contact')}
+        />
+        <SectionHeader title={t('settings.language.title')} />
+        <LanguageCard
+          selectedSetting={settings.language}
+          onSelect={(language) => updateSettings({ language })}
+        />
+        <BackupSection />
+        <SectionHeader title={t('settings.privacy.title')} />
+        <InfoCard
+          items={PRIVACY_ITEMS.map(({ key, icon }) => ({
+            icon,
+            title: t(`settings.privacy.${key}.title`),
+            text: t(`settings.privacy.${key}.text`),
+          }))}
+        />
+        <SectionHeader title={t('settings.credits.title')} />
+        <InfoCard
+          items={CREDIT_ITEMS.map(({ key, icon }) => ({
+            icon,
+            title: t(`settings.credits.${key}.title`),
+            text: t(`settings.credits.${key}.text`),
+          }))}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -7,6 +7,7 @@ interface CommunityChat {
   isAvailable: boolean;
   /** The reason why the last `openChat` call failed. */
   error: 'offline' | 'openFailed' | null;
+  dismissError(): void;
   openChat(): Promise<void>;
 }
 
@@ -21,5 +22,10 @@ export function useCommunityChat(): CommunityChat {
     if (isOnline) await openWebPage(appInfo.chatUrl).catch(() => setError('openFailed'));
   }
 
-  return { isAvailable: appInfo.chatUrl !== null, error, openChat };
+  return {
+    isAvailable: appInfo.chatUrl !== null,
+    error,
+    dismissError: () => setError(null),
+    openChat,
+  };
 }

@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 interface Feedback {
   /** Newest first. */
   messages: FeedbackMessage[];
-  /** After Send or Retry, follows the state of that message. */
+  /** After Send, follows the state of that message. */
   notice: ContactNotice | undefined;
   dismissNotice(): void;
   /** Resolves to false if `draft` could not be stored. */
@@ -51,7 +51,7 @@ export function useFeedback(): Feedback {
     },
 
     retryMessage({ id }) {
-      setOutcome({ messageId: id });
+      setOutcome(undefined);
       void feedback.retryMessage(id);
     },
 

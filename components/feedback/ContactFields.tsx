@@ -60,7 +60,6 @@ export function ContactFields({ control, diagnostics }: ContactFieldsProps): Rea
       <TextField
         ref={replyToRef}
         label={t('contact.replyTo')}
-        placeholder={t('contact.placeholders.replyTo')}
         value={replyTo.value}
         onChangeText={replyTo.onChange}
         error={translateError(replyToState.error)}

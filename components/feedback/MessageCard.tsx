@@ -72,13 +72,14 @@ export function MessageCard({ message, onRetry, onDelete }: MessageCardProps): R
       <MessageBody body={message.body} />
       <Divider />
       <View style={layout.tightRow}>
-        <AppText
-          variant="secondary"
-          color={message.state === 'failed' ? 'statusError' : 'textMutedOnSurface'}
-          style={layout.fill}
-        >
-          {describeDelivery(message, t)}
-        </AppText>
+        <View style={layout.fill}>
+          <AppText
+            variant="secondary"
+            color={message.state === 'failed' ? 'statusError' : 'textMutedOnSurface'}
+          >
+            {describeDelivery(message, t)}
+          </AppText>
+        </View>
         <IconButton
           variant="plain"
           icon="delete-outline"

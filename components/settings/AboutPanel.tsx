@@ -5,7 +5,6 @@ import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FramedPanel } from '@/components/ui/FramedPanel';
 import { layout } from '@/components/ui/layout';
-import { radii } from '@/constants/theme';
 
 interface AboutPanelProps {
   appVersion: string;
@@ -17,7 +16,11 @@ export function AboutPanel({ appVersion, edition }: AboutPanelProps): ReactEleme
   return (
     <FramedPanel>
       <View style={layout.row}>
-        <Image aria-hidden source={require('@/assets/images/icon.png')} style={styles.icon} />
+        <Image
+          aria-hidden
+          source={require('@/assets/images/adaptive-icon.png')}
+          style={styles.icon}
+        />
         <View style={layout.fill}>
           <AppText variant="screenTitle">{t('common.appName')}</AppText>
           <AppText variant="secondaryBold" color="textMutedOnSurface">
@@ -33,5 +36,6 @@ export function AboutPanel({ appVersion, edition }: AboutPanelProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  icon: { width: 56, height: 56, borderRadius: radii.md },
+  // The negative margins cancel the transparent border of the adaptive icon.
+  icon: { width: 112, height: 112, marginVertical: -27, marginHorizontal: -29 },
 });

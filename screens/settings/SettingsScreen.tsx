@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AboutPanel } from '@/components/settings/AboutPanel';
+import { HelpCard } from '@/components/settings/HelpCard';
 import { InfoCard } from '@/components/settings/InfoCard';
 import { LanguageCard } from '@/components/settings/LanguageCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Snackbar } from '@/components/ui/Snackbar';
+import { useCommunityChat } from '@/hooks/useCommunityChat';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { BackupSection } from '@/screens/transfer/BackupSection';
-
-import { HelpSection } from './HelpSection';
 
 const PRIVACY_ITEMS = [
   { key: 'tracking', icon: 'visibility-off' },
@@ -32,18 +34,24 @@ export function SettingsScreen(): ReactElement {
   const navigation = useScreenNavigation();
   const { appInfo } = useServices();
   const { settings, updateSettings } = useSettings();
+  const { messages } = useFeedback();
+  const chat = useCommunityChat();
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <ScreenScrollView>
         <AboutPanel appVersion={appInfo.version} edition={appInfo.edition} />
-        <HelpSection
-          onBrowse={() => navigation.push('/browse')}
-          onContact={() => navigation.push('/contact')}
-        />
         <SectionHeader title={t('settings.language.title')} />
         <LanguageCard
           selectedSetting={settings.language}
           onSelect={(language) => updateSettings({ language })}
+        />
+        <SectionHeader title={t('settings.help')} />
+        <HelpCard
+          unsentMessageCount={messages.filter(({ state }) => state !== 'sent').length}
+          isChatAvailable={chat.isAvailable}
+          onBrowse={() => navigation.push('/browse')}
+          onContact={() => navigation.push('/contact')}
+          onOpenChat={chat.openChat}
         />
         <BackupSection />
         <SectionHeader title={t('settings.privacy.title')} />
@@ -63,6 +71,9 @@ export function SettingsScreen(): ReactElement {
           }))}
         />
       </ScreenScrollView>
+      {chat.error && (
+        <Snackbar message={t(`settings.chat.${chat.error}`)} onTimeout={chat.dismissError} />
+      )}
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export async function createGameSessionStore(
         if (isGameInProgress(session)) sessions.set(listId, session);
         else sessions.delete(listId);
         set({ sessions });
-        return saveStore.getState().runWrite(`gameSession:${listId}`, () => writeSession(listId));
+        return saveStore.getState().runWrite(`gameSession/${listId}`, () => writeSession(listId));
       },
 
       endGame(listId) {

@@ -44,6 +44,7 @@ export function getMountStates(entry: EvaluatedEntry, lostWounds: readonly Wound
   return buildStates('mount', entry.mount.stats, entry.modelCount, lostWounds);
 }
 
-export function countLostModels(modelStates: ModelState[]): number {
-  return modelStates.filter((state) => state.isOutOfAction).length;
+/** False when `states` is empty, as it is for an entry whose profile was removed. */
+export function areAllOutOfAction(states: ModelState[]): boolean {
+  return states.length > 0 && states.every((state) => state.isOutOfAction);
 }

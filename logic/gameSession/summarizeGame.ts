@@ -1,6 +1,6 @@
 import type { ListEvaluation } from '../lists/types';
 import { sumBy } from '../sumBy';
-import { countLostModels, getModelStates } from './modelStates';
+import { getModelStates } from './modelStates';
 import type { GameSession } from './schema';
 import { getLostWounds } from './sessionEdits';
 
@@ -30,7 +30,8 @@ export function summarizeGame(
   const entryLosses = entries
     .filter((entry) => entry.modelCount > 0)
     .map((entry) => {
-      const count = countLostModels(getModelStates(entry, getLostWounds(session, entry.id)));
+      const states = getModelStates(entry, getLostWounds(session, entry.id));
+      const count = states.filter((state) => state.isOutOfAction).length;
       return { count, points: Math.floor((entry.cost * count) / entry.modelCount) };
     });
   const lostModelCount = sumBy(entryLosses, (loss) => loss.count);

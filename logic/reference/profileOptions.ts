@@ -1,33 +1,25 @@
+import type { OptionKind } from '../lists/types';
 import { findRecords, type Ruleset } from '../ruleset/indexRuleset';
 import { getAbilityAccess, getAllowedAbilities } from '../ruleset/queries';
 import type { UnitProfile } from '../ruleset/schema';
 import { createAbilityItem, createEquipmentItem, createMountItem } from './referenceItems';
-import type { MountItem, TextItem } from './types';
-
-export interface ProfileOption {
-  item: TextItem | MountItem;
-  /** The cost that this profile pays. */
-  cost: number;
-}
+import type { ChipItem } from './types';
 
 export interface ProfileOptionGroup {
-  id: 'defaultEquipment' | 'equipment' | 'skill' | 'spell' | 'mount';
+  kind: OptionKind;
   /** The number of options that the profile may take, for skills and spells. */
   slotCount?: number;
-  options: ProfileOption[];
+  /** Each has the cost that this profile pays. */
+  items: ChipItem[];
 }
 
-function getEquipmentGroups(profile: UnitProfile, ruleset: Ruleset): ProfileOptionGroup[] {
-  const options = [...(ruleset.equipmentTerms.get(profile.id) ?? [])].flatMap(([id, { cost }]) => {
+function getEquipmentGroup(profile: UnitProfile, ruleset: Ruleset): ProfileOptionGroup {
+  const items = [...(ruleset.equipmentTerms.get(profile.id) ?? [])].flatMap(([id, { cost }]) => {
     const equipment = ruleset.equipment.get(id);
-    return equipment ? [{ item: createEquipmentItem({ ...equipment, cost }), cost }] : [];
+    if (!equipment || profile.defaultEquipmentIds.includes(id)) return [];
+    return [createEquipmentItem({ ...equipment, cost })];
   });
-  const isDefault = ({ item }: ProfileOption): boolean =>
-    profile.defaultEquipmentIds.includes(item.id);
-  return [
-    { id: 'defaultEquipment', options: options.filter(isDefault) },
-    { id: 'equipment', options: options.filter((option) => !isDefault(option)) },
-  ];
+  return { kind: 'equipment', items };
 }
 
 function getAbilityGroup(
@@ -36,25 +28,21 @@ function getAbilityGroup(
   ruleset: Ruleset,
 ): ProfileOptionGroup {
   const access = getAbilityAccess(profile, kind, ruleset);
-  const options = getAllowedAbilities(access).map((ability) => {
-    return { item: createAbilityItem(kind, ability), cost: ability.cost };
-  });
-  return { id: kind, slotCount: access.slotCount, options };
+  const items = getAllowedAbilities(access).map((ability) => createAbilityItem(kind, ability));
+  return { kind, slotCount: access.slotCount, items };
 }
 
-/** Returns what `profile` starts with and what it may take, without empty groups. */
+/** Returns what `profile` may take besides its default equipment, without empty groups. */
 export function getProfileOptionGroups(
   profile: UnitProfile,
   ruleset: Ruleset,
 ): ProfileOptionGroup[] {
-  const mountOptions = findRecords(ruleset.mounts, profile.mountOptions).map((mount) => {
-    return { item: createMountItem(mount, ruleset), cost: mount.cost };
-  });
+  const mounts = findRecords(ruleset.mounts, profile.mountOptions);
   const groups: ProfileOptionGroup[] = [
-    ...getEquipmentGroups(profile, ruleset),
+    getEquipmentGroup(profile, ruleset),
     getAbilityGroup(profile, 'skill', ruleset),
     getAbilityGroup(profile, 'spell', ruleset),
-    { id: 'mount', options: mountOptions },
+    { kind: 'mount', items: mounts.map((mount) => createMountItem(mount, ruleset)) },
   ];
-  return groups.filter((group) => group.options.length > 0);
+  return groups.filter((group) => group.items.length > 0);
 }

@@ -1,4 +1,6 @@
-import { getRuleTexts } from '../lists/entryRules';
+import { createEntry } from '../lists/entryEdits';
+import { getEntryRuleTexts, getRuleTexts } from '../lists/entryRules';
+import { evaluateEntry } from '../lists/evaluateEntry';
 import type { Ruleset } from '../ruleset/indexRuleset';
 import { getWarbandProfiles } from '../ruleset/queries';
 import type { Ability, Equipment, Mount, Warband } from '../ruleset/schema';
@@ -11,13 +13,13 @@ import type {
   WarbandItem,
 } from './types';
 
-export function getItemKey({ kind, id }: Pick<ReferenceItem, 'kind' | 'id'>): string {
+export function getItemKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}:${id}`;
 }
 
 export function createEquipmentItem(equipment: Equipment): TextItem {
-  const { id, name, rulesText, cost, requiresMount } = equipment;
-  return { kind: 'equipment', id, name, text: rulesText, cost, requiresMount };
+  const { id, name, rulesText, cost } = equipment;
+  return { kind: 'equipment', id, name, text: rulesText, cost };
 }
 
 export function createAbilityItem(kind: 'skill' | 'spell', ability: Ability): TextItem {
@@ -26,7 +28,7 @@ export function createAbilityItem(kind: 'skill' | 'spell', ability: Ability): Te
 
 export function createMountItem(mount: Mount, ruleset: Ruleset): MountItem {
   const rules = getRuleTexts(mount.ruleIds, ruleset);
-  return { kind: 'mount', id: mount.id, name: mount.name, mount, rules };
+  return { kind: 'mount', id: mount.id, name: mount.name, mount, cost: mount.cost, rules };
 }
 
 export function getWarbandItems(ruleset: Ruleset): WarbandItem[] {
@@ -37,8 +39,10 @@ export function getWarbandItems(ruleset: Ruleset): WarbandItem[] {
 
 export function getProfileItems(warband: Warband, ruleset: Ruleset): ProfileItem[] {
   return getWarbandProfiles(warband.id, ruleset).map((profile) => {
-    const rules = getRuleTexts(profile.ruleIds, ruleset);
-    return { kind: 'profile', id: profile.id, name: profile.name, profile, warband, rules };
+    const entry = evaluateEntry(createEntry(profile, profile.id), ruleset);
+    const { id, name, cost } = entry;
+    const rules = getEntryRuleTexts(entry, ruleset);
+    return { kind: 'profile', id, name, profile, warband, cost, rules };
   });
 }
 

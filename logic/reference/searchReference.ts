@@ -4,14 +4,12 @@ import type { LocalizedText } from '../ruleset/schema';
 import { createSearchMatcher, normalizeSearchText } from '../text/search';
 import type { ReferenceItem, ReferenceSection } from './types';
 
-interface SearchRecord {
-  item: ReferenceItem;
+export interface SearchRecord<Item> {
+  item: Item;
   normalizedName: string;
   /** The name, followed by the rest of the item's text. */
   normalizedText: string;
 }
-
-export type SearchIndex = readonly SearchRecord[];
 
 function getBodyTexts(item: ReferenceItem): LocalizedText[] {
   switch (item.kind) {
@@ -30,7 +28,10 @@ function getBodyTexts(item: ReferenceItem): LocalizedText[] {
 }
 
 /** Indexes the text that a reader of `language` sees, English fallbacks included. */
-export function buildSearchIndex(items: ReferenceItem[], language: Language): SearchIndex {
+export function buildSearchIndex<Item extends ReferenceItem>(
+  items: Item[],
+  language: Language,
+): SearchRecord<Item>[] {
   return items.map((item) => {
     const normalizedName = normalizeSearchText(localizeText(item.name, language));
     const bodyTexts = getBodyTexts(item).map((text) => localizeText(text, language));
@@ -40,9 +41,9 @@ export function buildSearchIndex(items: ReferenceItem[], language: Language): Se
 }
 
 /** Orders names that start with `query` first, and shorter names before longer ones. */
-function sortNameMatches(records: SearchRecord[], query: string): SearchRecord[] {
+function sortNameMatches<Item>(records: SearchRecord<Item>[], query: string): SearchRecord<Item>[] {
   const prefix = normalizeSearchText(query.trim());
-  const getRank = (record: SearchRecord): number =>
+  const getRank = (record: SearchRecord<Item>): number =>
     record.normalizedName.startsWith(prefix) ? 0 : 1;
   return [...records].sort(
     (first, second) =>
@@ -52,15 +53,18 @@ function sortNameMatches(records: SearchRecord[], query: string): SearchRecord[]
 }
 
 /** Returns the items that contain every word of `query`: in the name, then elsewhere. */
-export function searchReference(index: SearchIndex, query: string): ReferenceSection[] {
+export function searchReference<Item extends ReferenceItem>(
+  index: SearchRecord<Item>[],
+  query: string,
+): ReferenceSection<Item>[] {
   const isMatch = createSearchMatcher(query);
-  const nameMatches: SearchRecord[] = [];
-  const textMatches: SearchRecord[] = [];
+  const nameMatches: SearchRecord<Item>[] = [];
+  const textMatches: SearchRecord<Item>[] = [];
   for (const record of index) {
     if (isMatch(record.normalizedName)) nameMatches.push(record);
     else if (isMatch(record.normalizedText)) textMatches.push(record);
   }
-  const sections: ReferenceSection[] = [
+  const sections: ReferenceSection<Item>[] = [
     { title: 'nameMatches', items: sortNameMatches(nameMatches, query).map(({ item }) => item) },
     { title: 'textMatches', items: textMatches.map(({ item }) => item) },
   ];

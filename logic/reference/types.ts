@@ -17,12 +17,16 @@ export interface ProfileItem extends NamedItem {
   kind: 'profile';
   profile: UnitProfile;
   warband: Warband;
+  /** The cost of recruiting the profile, default equipment included. */
+  cost: number;
+  /** The profile's rules, then its default equipment. */
   rules: RuleText[];
 }
 
 export interface MountItem extends NamedItem {
   kind: 'mount';
   mount: Mount;
+  cost: number;
   rules: RuleText[];
 }
 
@@ -32,9 +36,8 @@ export interface CoreRuleItem extends CoreRule {
 
 /** A rule, item of equipment, skill or spell. */
 export interface TextItem extends RuleText {
-  /** The cost before any profile's override. */
+  /** Absent for a rule, and in Play. */
   cost?: number;
-  requiresMount?: boolean;
   /** The entries of a list that have the item. */
   ownerNames?: LocalizedText[];
 }
@@ -45,9 +48,12 @@ export type ReferenceItem = WarbandItem | ProfileItem | MountItem | CoreRuleItem
 export type SectionKey =
   Archetype | 'warbands' | 'warbandRules' | 'unitRules' | 'mounts' | 'nameMatches' | 'textMatches';
 
-export interface ReferenceSection {
+export interface ReferenceSection<Item extends ReferenceItem = ReferenceItem> {
   title: SectionKey | LocalizedText;
   /** The warband's inclusive limit on the section's archetype. */
   limit?: { min: number; max: number };
-  items: ReferenceItem[];
+  items: Item[];
 }
+
+/** An item that a chip names and a sheet shows in full. */
+export type ChipItem = TextItem | MountItem;

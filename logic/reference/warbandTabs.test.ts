@@ -22,6 +22,10 @@ it('groups profiles by archetype', () => {
   ]);
 });
 
+it('includes default equipment in the cost of a profile', () => {
+  expect(getSections('units')[3].items[0]).toMatchObject({ id: 'spearman', cost: 10 });
+});
+
 it('gives each archetype its limit', () => {
   expect(getSections('units')[1]).toMatchObject({ title: 'hero', limit: { min: 0, max: 2 } });
 });

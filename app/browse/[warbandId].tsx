@@ -1,0 +1,1 @@
+export { WarbandScreen as default } from '@/screens/browse/WarbandScreen';

@@ -1,0 +1,1 @@
+export { CoreRulesScreen as default } from '@/screens/browse/CoreRulesScreen';

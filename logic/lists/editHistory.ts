@@ -32,3 +32,13 @@ export function redoEdit(step: HistoryStep): HistoryStep {
   const history = { undoStack: [...undoStack, step.list], redoStack: redoStack.slice(0, -1) };
   return { list, history };
 }
+
+/** Applies `transformList` to the current list and to every version in its history. */
+export function mapVersions(
+  { list, history }: HistoryStep,
+  transformList: (list: WarbandList) => WarbandList,
+): HistoryStep {
+  const undoStack = history.undoStack.map(transformList);
+  const redoStack = history.redoStack.map(transformList);
+  return { list: transformList(list), history: { undoStack, redoStack } };
+}

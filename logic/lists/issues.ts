@@ -20,7 +20,9 @@ export function getWarnings(issues: ValidationIssue[]): ValidationIssue[] {
 export function getIssueKey({ code, params, entryId }: ValidationIssue): string {
   if ('archetype' in params) return `${code}/${params.archetype}`;
   if ('profileId' in params) return `${code}/${params.profileId}`;
-  if ('option' in params) return `${code}/${entryId}/${params.option.kind}/${params.option.id}`;
+  if ('option' in params) {
+    return `${code}/${entryId}/${params.reason}/${params.option.kind}/${params.option.id}`;
+  }
   if ('reason' in params) return `${code}/${entryId}/${params.reason}`;
   return code;
 }

@@ -16,22 +16,41 @@ export interface ListRepository {
   deleteList(listId: string): Promise<void>;
 }
 
-// Lists cross the native boundary as JSON, so that the number of calls is independent of the
-// number of entries. A malformed JSON column becomes NULL, which `listSchema` then rejects.
+/** A BLOB becomes NULL, because json_object would throw and fail the query for every list. */
+function selectColumn(column: string): string {
+  return `iif(typeof(${column}) = 'blob', NULL, ${column})`;
+}
+
+/** Malformed JSON becomes NULL. */
 function selectJsonColumn(column: string): string {
   return `json(iif(json_valid(${column}), ${column}, NULL))`;
 }
 
+// Lists cross the native boundary as JSON, so that the number of calls is independent of the
+// number of entries. `listSchema` rejects the NULL of a malformed column. NULL is a valid mount_id,
+// so that column is cast instead.
 const SELECT_LISTS = `
-  SELECT name, json_object(
-    'id', id, 'name', name, 'notes', notes, 'warbandId', warband_id, 'pointsBudget', points_budget,
-    'createdAt', created_at, 'updatedAt', updated_at, 'dataVersion', data_version,
-    'status', status, 'totalPoints', total_points, 'errorCount', error_count,
+  SELECT CAST(name AS TEXT) AS name, json_object(
+    'id', ${selectColumn('id')},
+    'name', ${selectColumn('name')},
+    'notes', ${selectColumn('notes')},
+    'warbandId', ${selectColumn('warband_id')},
+    'pointsBudget', ${selectColumn('points_budget')},
+    'createdAt', ${selectColumn('created_at')},
+    'updatedAt', ${selectColumn('updated_at')},
+    'dataVersion', ${selectColumn('data_version')},
+    'status', ${selectColumn('status')},
+    'totalPoints', ${selectColumn('total_points')},
+    'errorCount', ${selectColumn('error_count')},
     'entries', (
       SELECT json_group_array(json_object(
-        'id', entries.id, 'profileId', profile_id, 'modelName', model_name, 'quantity', quantity,
-        'isWarleader', json(iif(is_warleader, 'true', 'false')), 'mountId', mount_id,
+        'id', ${selectColumn('entries.id')},
+        'profileId', ${selectColumn('profile_id')},
         'profileName', ${selectJsonColumn('profile_name')},
+        'modelName', ${selectColumn('model_name')},
+        'quantity', ${selectColumn('quantity')},
+        'isWarleader', json(iif(is_warleader, 'true', 'false')),
+        'mountId', CAST(mount_id AS TEXT),
         'equipmentIds', ${selectJsonColumn('equipment_ids')},
         'skillIds', ${selectJsonColumn('skill_ids')},
         'spellIds', ${selectJsonColumn('spell_ids')}
@@ -49,7 +68,8 @@ const UPSERT_LISTS = `
     value ->> 'dataVersion', value ->> 'status', value ->> 'totalPoints', value ->> 'errorCount'
   FROM json_each(?) WHERE true
   ON CONFLICT (id) DO UPDATE SET name = excluded.name, notes = excluded.notes,
-    points_budget = excluded.points_budget, updated_at = excluded.updated_at,
+    warband_id = excluded.warband_id, points_budget = excluded.points_budget,
+    created_at = excluded.created_at, updated_at = excluded.updated_at,
     data_version = excluded.data_version, status = excluded.status,
     total_points = excluded.total_points, error_count = excluded.error_count`;
 

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { recordEvaluation } from '@/logic/lists/dataUpdate';
 import {
   EMPTY_HISTORY,
+  mapVersions,
   recordEdit,
   redoEdit,
   undoEdit,
@@ -102,10 +103,11 @@ export async function createListStore(
       redoEdit: (listId) => applyStep(listId, redoEdit),
 
       acknowledgeDataUpdate(listId) {
-        const list = get().lists.get(listId);
-        if (list && list.dataVersion !== ruleset.info.dataVersion) {
-          putList(recordEvaluation(list, ruleset));
-        }
+        applyStep(listId, (step) => {
+          if (step.list.dataVersion === ruleset.info.dataVersion) return step;
+          // The history is re-evaluated too, so that an undo does not bring the notice back.
+          return mapVersions(step, (list) => recordEvaluation(list, ruleset));
+        });
       },
 
       deleteList(listId) {

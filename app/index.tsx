@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/screens/NotFoundScreen';
+export { ListsScreen as default } from '@/screens/lists/ListsScreen';

@@ -86,6 +86,8 @@ export const radii = { sm: 10, md: 16, lg: 24, pill: 999 } as const;
 export const sizes = {
   touchTarget: 44,
   maxContentWidth: 600,
+  /** Padding that lets the end of a list scroll clear of a snackbar. */
+  snackbarClearance: 64,
   /** Below this window width, rows use their compact layout. */
   compactWidth: 360,
 } as const;

@@ -1,16 +1,50 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { colors } from '@/constants/theme';
 
-const IsInsideOverlayContext = createContext(false);
+type CloseHandler = () => void;
+
+/** Lets a nested Overlay replace the close handler of the modal that it shares. */
+const SetCloseHandlerContext = createContext<((handler: CloseHandler | null) => void) | null>(null);
 
 interface OverlayProps {
   /** Called for a tap outside the content, Android's Back and VoiceOver's escape gesture. */
-  onClose: () => void;
+  onClose: CloseHandler;
   children: ReactNode;
+}
+
+function NativeModal({ onClose, children }: OverlayProps): ReactElement {
+  const { t } = useTranslation();
+  const nestedHandlerRef = useRef<CloseHandler | null>(null);
+
+  function setNestedHandler(handler: CloseHandler | null): void {
+    nestedHandlerRef.current = handler;
+  }
+
+  function requestClose(): void {
+    (nestedHandlerRef.current ?? onClose)();
+  }
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.scrim}
+        onAccessibilityEscape={requestClose}
+      >
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={requestClose}
+          style={styles.backdrop}
+        />
+        <SetCloseHandlerContext value={setNestedHandler}>{children}</SetCloseHandlerContext>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
 }
 
 /**
@@ -18,21 +52,15 @@ interface OverlayProps {
  * another, so wrap a sheet and the dialog that replaces it in one Overlay: nested ones share it.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
-  const { t } = useTranslation();
-  const isInsideOverlay = use(IsInsideOverlayContext);
-  if (isInsideOverlay) return <>{children}</>;
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim} onAccessibilityEscape={onClose}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-        <IsInsideOverlayContext value>{children}</IsInsideOverlayContext>
-      </KeyboardAvoidingView>
-    </Modal>
+  const setCloseHandler = use(SetCloseHandlerContext);
+  useEffect(() => {
+    setCloseHandler?.(onClose);
+    return () => setCloseHandler?.(null);
+  }, [setCloseHandler, onClose]);
+  return setCloseHandler ? (
+    <>{children}</>
+  ) : (
+    <NativeModal onClose={onClose}>{children}</NativeModal>
   );
 }
 

@@ -1,0 +1,29 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { layout } from './layout';
+
+/** With position maintenance on, a row inserted at the top can land above the viewport. */
+const POSITION_MAINTENANCE = { disabled: true };
+
+/** A FlashList whose rows are in the screen's content column, with a gap between them. */
+export function ScreenList<Item>({ renderItem, ...listProps }: FlashListProps<Item>): ReactElement {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={POSITION_MAINTENANCE}
+      contentContainerStyle={styles.content}
+      {...listProps}
+      renderItem={(info) => <View style={[layout.column, styles.row]}>{renderItem?.(info)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.sm + 2 },
+});

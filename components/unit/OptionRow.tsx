@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getOptionName } from '@/components/editor/entryText';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { useLocalize } from '@/components/ui/useLocalize';
+import type { ResolvedOption } from '@/logic/lists/types';
+
+interface OptionRowProps {
+  option: ResolvedOption;
+  isExclusive: boolean;
+  isSelected: boolean;
+  block: 'slotsFull' | 'needsMount' | null;
+  onAdd: (option: ResolvedOption) => void;
+  onRemove: (options: ResolvedOption[]) => void;
+}
+
+export const OptionRow = memo(function OptionRow({
+  option,
+  isExclusive,
+  isSelected,
+  block,
+  onAdd,
+  onRemove,
+}: OptionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  const sentences = [
+    block === 'needsMount' && t('unit.needsMount'),
+    option.text && localize(option.text),
+  ];
+  return (
+    <ChoiceRow
+      role={isExclusive ? 'radio' : 'checkbox'}
+      title={getOptionName(option, t, localize)}
+      description={sentences.filter(Boolean).join(' ') || undefined}
+      detail={option.unitCost === 0 ? t('common.free') : `+${option.unitCost}`}
+      checked={isSelected}
+      disabled={block !== null}
+      onPress={() => (isSelected && !isExclusive ? onRemove([option]) : onAdd(option))}
+    />
+  );
+});

@@ -29,10 +29,6 @@ export function useLostWounds(listId: string, entryId: string): readonly Wound[]
   );
 }
 
-export function useIsGameInProgress(listId: string): boolean {
-  return useStore(useAppContext().gameSessionStore, (state) => state.sessions.has(listId));
-}
-
 /** Returns the actions on the list's game without subscribing to its state. */
 export function useGameActions(listId: string): GameActions {
   const { gameSessionStore, services } = useAppContext();

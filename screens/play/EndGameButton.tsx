@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useGameActions, useIsGameInProgress } from '@/hooks/useGameSession';
+import { useGameInProgress } from '@/hooks/useGameInProgress';
+import { useGameActions } from '@/hooks/useGameSession';
 
 /** Resets the trackers after a confirmation. Disabled while there is nothing to reset. */
 export function EndGameButton({ listId }: { listId: string }): ReactElement {
   const { t } = useTranslation();
-  const isGameInProgress = useIsGameInProgress(listId);
+  const isGameInProgress = useGameInProgress(listId);
   const { endGame } = useGameActions(listId);
   const [isConfirming, setIsConfirming] = useState(false);
 

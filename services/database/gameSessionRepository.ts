@@ -2,7 +2,7 @@ import { gameSessionSchema, type GameSession } from '@/logic/gameSession/schema'
 
 import type { Database } from './openDatabase';
 
-export interface GameSessionRepository {
+interface GameSessionRepository {
   /** Returns the sessions keyed by list id. A malformed row is skipped. */
   loadSessions(): Promise<Map<string, GameSession>>;
   saveSession(listId: string, session: GameSession): Promise<void>;

@@ -16,3 +16,6 @@ export const CREST = {
 
 /** The side of the view box of every path in assets/gameIcons.json. */
 export const GAME_ICON_SIZE = 512;
+
+/** The SVG transform that fits a game icon into the crest. */
+export const CREST_ICON_TRANSFORM = `translate(${CREST.iconX} ${CREST.iconY}) scale(${CREST.iconSize / GAME_ICON_SIZE})`;

@@ -38,6 +38,7 @@ export const colors = {
 
   primary: '#B8480F',
   primaryHighlight: '#F5A462',
+  buttonGloss: 'rgba(255, 200, 130, 0.2)',
   primaryShadow: '#7A2C0A',
   secondary: '#E3D3A8',
   secondaryShadow: '#9C8250',

@@ -2,7 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { getGameIconPath } from '@/assets/getGameIconPath';
-import { CREST, GAME_ICON_SIZE } from '@/constants/crest';
+import { CREST, CREST_ICON_TRANSFORM } from '@/constants/crest';
 import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 import { colors, defaultWarbandColors } from '@/constants/theme';
 import { getLaunchOptions } from '@/e2e/support/browser';
@@ -11,8 +11,7 @@ const IMAGE_SIZE = 1024;
 
 function drawHorn(color: string): string {
   const path = getGameIconPath(DEFAULT_GAME_ICONS.app, DEFAULT_GAME_ICONS.unknown);
-  const scale = CREST.iconSize / GAME_ICON_SIZE;
-  return `<path d="${path}" fill="${color}" transform="translate(${CREST.iconX} ${CREST.iconY}) scale(${scale})"/>`;
+  return `<path d="${path}" fill="${color}" transform="${CREST_ICON_TRANSFORM}"/>`;
 }
 
 const COLOR_CREST = `

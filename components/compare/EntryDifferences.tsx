@@ -50,7 +50,7 @@ function describeDifference(difference: EntryDifference, t: TFunction, localize:
     ),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(', ');
 }
 
 function getPointsChange(difference: EntryDifference): number {

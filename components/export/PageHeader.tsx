@@ -3,10 +3,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { layout } from '@/components/ui/layout';
-import { CREST } from '@/constants/crest';
+import { CREST, CREST_ICON_TRANSFORM } from '@/constants/crest';
 import { paperColors } from '@/constants/paperColors';
 import { spacing } from '@/constants/theme';
-import { CREST_ICON_TRANSFORM } from '@/logic/export/renderHtml';
 import type { ExportDocument } from '@/logic/export/types';
 
 import { pageStyles } from './pageStyles';

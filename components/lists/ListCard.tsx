@@ -51,16 +51,14 @@ export function ListCard({
         >
           <Crest warband={warband} width={isCompact ? 42 : 52} />
           <View style={styles.details}>
-            <View style={styles.titleRow}>
-              <AppText variant="cardTitle" style={layout.shrink}>
-                {list.name}
-              </AppText>
-              <StatusBadge status={status} />
-            </View>
+            <AppText variant="cardTitle" style={styles.title}>
+              {list.name}
+            </AppText>
             <AppText variant="secondary" color="textMutedOnSurface">
               {`${warbandName} · ${t('common.models', { count: modelCount })}`}
             </AppText>
-            <View style={layout.row}>
+            <View style={styles.pointsRow}>
+              <StatusBadge status={status} />
               {/* The key stops a recycled card from animating from another list's total. */}
               <View key={list.id} style={layout.fill}>
                 <Meter value={totalPoints} maxValue={list.pointsBudget} />
@@ -105,18 +103,18 @@ export function ListCard({
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: spacing.md + 2, paddingRight: sizes.touchTarget - spacing.sm },
+  summary: { padding: spacing.md + 2 },
   pressed: { backgroundColor: colors.surfaceSunken },
   details: { flex: 1, gap: 2 },
-  titleRow: {
+  title: { marginRight: spacing.xl },
+  pointsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 2,
+    gap: spacing.sm + 2,
+    paddingTop: 3,
   },
-  menu: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+  menu: { position: 'absolute', top: 2, right: 0 },
   game: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md + 2,

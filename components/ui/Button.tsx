@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.md,
     borderTopWidth: 2,
+    boxShadow: `inset 0 18px 16px -8px ${colors.buttonGloss}`,
   },
   pressedFace: { transform: [{ translateY: PRESS_DEPTH }] },
   wide: {

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { getGameIconPath } from '@/assets/getGameIconPath';
-import { CREST, GAME_ICON_SIZE } from '@/constants/crest';
+import { CREST, CREST_ICON_TRANSFORM } from '@/constants/crest';
 import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 import { colors, defaultWarbandColors } from '@/constants/theme';
 import type { Warband } from '@/logic/ruleset/schema';
-
-const ICON_TRANSFORM = `translate(${CREST.iconX} ${CREST.iconY}) scale(${CREST.iconSize / GAME_ICON_SIZE})`;
 
 interface CrestProps {
   /** Null for a warband that a data update removed. */
@@ -37,7 +35,7 @@ export function Crest({ warband, width = 50 }: CrestProps): ReactElement {
       <Path
         d={getGameIconPath(warband?.icon, defaultIcon)}
         fill={colors.textOnBackground}
-        transform={ICON_TRANSFORM}
+        transform={CREST_ICON_TRANSFORM}
       />
     </Svg>
   );

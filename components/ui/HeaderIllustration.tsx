@@ -9,6 +9,9 @@ import * as paths from './illustrationPaths';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './illustrationPaths';
 
 const DIM_OPACITY = 0.4;
+const HORIZON_Y = 198;
+/** The sky ends behind the ground, so that it leaves no line at the bottom edge. */
+const SKY_BOTTOM_Y = 240;
 /** On a tablet the terrain continues as one mirrored copy on each side. */
 const MIRROR_TRANSFORMS = [
   'scale(-1 1) translate(-1 0)',
@@ -66,13 +69,20 @@ export function HeaderIllustration({
         viewBox={`${view.x} ${view.y} ${view.width} ${view.height}`}
       >
         <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+          <LinearGradient
+            id={gradientId}
+            gradientUnits="userSpaceOnUse"
+            x1={0}
+            y1={variant === 'full' ? view.y : 0}
+            x2={0}
+            y2={HORIZON_Y}
+          >
             <Stop offset={0} stopColor={zenithColor} />
-            <Stop offset={0.46} stopColor={middleColor} />
-            <Stop offset={0.76} stopColor={horizonColor} />
+            <Stop offset={0.6} stopColor={middleColor} />
+            <Stop offset={1} stopColor={horizonColor} />
           </LinearGradient>
         </Defs>
-        <Rect {...view} height={viewHeight - 20} fill={`url(#${gradientId})`} />
+        <Rect {...view} height={SKY_BOTTOM_Y - view.y} fill={`url(#${gradientId})`} />
         {variant === 'full' && (
           <>
             <Circle cx={292} cy={158} r={62} fill={colors.sun} opacity={0.14} />

@@ -29,26 +29,24 @@ export function ValidationSummary({ list, evaluation }: ValidationSummaryProps):
     <FramedPanel style={layout.row}>
       <Crest warband={evaluation.warband} width={46} />
       <View style={layout.fill}>
-        <View style={styles.titleRow}>
-          <AppText variant="cardTitle" style={layout.shrink}>
-            {list.name}
-          </AppText>
+        <AppText variant="cardTitle">{list.name}</AppText>
+        <View style={styles.statusRow}>
           <StatusBadge status={evaluation.status} />
+          <AppText variant="secondary" color="textMutedOnSurface">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
         </View>
-        <AppText variant="secondary" color="textMutedOnSurface">
-          {details.filter(Boolean).join(' · ')}
-        </AppText>
       </View>
     </FramedPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
+  statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
   },
 });

@@ -1,4 +1,4 @@
-import { CREST, GAME_ICON_SIZE } from '@/constants/crest';
+import { CREST, CREST_ICON_TRANSFORM } from '@/constants/crest';
 import { paperColors } from '@/constants/paperColors';
 
 import { formatEntryOptions, getStatLines } from './entryDetails';
@@ -9,8 +9,6 @@ interface HtmlOptions {
   /** Adds wound boxes to each entry and a glossary at the end. */
   includeRules: boolean;
 }
-
-export const CREST_ICON_TRANSFORM = `translate(${CREST.iconX} ${CREST.iconY}) scale(${CREST.iconSize / GAME_ICON_SIZE})`;
 
 /** In CSS pixels: 0.53 mm on paper. */
 const PRINTED_QR_MODULE_SIZE = 2;

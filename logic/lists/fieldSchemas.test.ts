@@ -69,11 +69,10 @@ describe('points budget', () => {
 });
 
 it('reports each invalid field of a new list at its own path', () => {
-  const { error } = newListSchema.safeParse({ name: '', warbandId: '', pointsBudget: '49' });
+  const { error } = newListSchema.safeParse({ name: '', pointsBudget: '49' });
 
   expect(error?.issues).toMatchObject([
     { path: ['name'], message: 'nameRequired' },
-    { path: ['warbandId'], message: 'warbandRequired' },
     { path: ['pointsBudget'], message: 'budgetOutOfRange' },
   ]);
 });

@@ -15,7 +15,6 @@ export const FIELD_ERRORS = [
   'nameTooLong',
   'modelNameTooLong',
   'notesTooLong',
-  'warbandRequired',
   'budgetNotInteger',
   'budgetOutOfRange',
 ] as const;
@@ -55,6 +54,5 @@ export const pointsBudgetInputSchema = z
 
 export const newListSchema = z.object({
   name: listNameSchema,
-  warbandId: z.string().min(1, 'warbandRequired'),
   pointsBudget: pointsBudgetInputSchema,
 });

@@ -20,7 +20,12 @@ function addEquipment(
   const retainedIds = entry.equipmentIds.filter(
     (id) => !terms?.isExclusive || getEquipmentTerms(profile, id, ruleset)?.slot !== terms.slot,
   );
-  return { ...entry, equipmentIds: [...retainedIds, equipmentId] };
+  // The profile's order makes the summary and the exports independent of the order of choosing.
+  const offeredIds = [...(ruleset.equipmentTerms.get(profile.id)?.keys() ?? [])];
+  const equipmentIds = [...retainedIds, equipmentId].sort(
+    (left, right) => offeredIds.indexOf(left) - offeredIds.indexOf(right),
+  );
+  return { ...entry, equipmentIds };
 }
 
 /**

@@ -119,5 +119,10 @@ export function ListsScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBar: { backgroundColor: defaultWarbandColors.skyColors[0] },
-  addButton: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  addButton: {
+    paddingRight: spacing.xl,
+    position: 'absolute',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
 });

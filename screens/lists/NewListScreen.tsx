@@ -40,7 +40,7 @@ export function NewListScreen(): ReactElement {
   const warband = ruleset.warbands.get(warbandId) ?? warbands[0] ?? null;
 
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newListSchema.omit({ warbandId: true })),
+    resolver: zodResolver(newListSchema),
     defaultValues: { name: '', pointsBudget: String(DEFAULT_POINTS_BUDGET) },
   });
   const {

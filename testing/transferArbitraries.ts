@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listNameSchema, modelNameSchema, notesSchema } from '@/logic/lists/fieldSchemas';
 import * as limits from '@/logic/lists/limits';

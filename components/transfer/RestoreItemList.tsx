@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { layout } from '@/components/ui/layout';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
@@ -29,14 +29,14 @@ function buildRows(items: RestoreItem[]): (GroupHeader | RestoreItem)[] {
 function GroupHeaderRow({ action, itemCount }: GroupHeader): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <View style={styles.groupHeader}>
       <SectionHeader title={t(`transfer.restore.groups.${action}`)} detail={String(itemCount)} />
       {action === 'copy' && (
         <AppText variant="secondary" color="textMutedOnBackground">
           {t('transfer.restore.copyHint')}
         </AppText>
       )}
-    </>
+    </View>
   );
 }
 
@@ -49,29 +49,24 @@ interface RestoreItemListProps {
 /** Virtualized, because a backup can hold 10,000 lists. */
 export function RestoreItemList({ items, ruleset, header }: RestoreItemListProps): ReactElement {
   return (
-    <FlashList
+    <ScreenList
       data={buildRows(items)}
       getItemType={(row) => ('list' in row ? 'list' : 'header')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={[layout.column, layout.stack, styles.header]}>{header}</View>
       }
-      renderItem={({ item: row }) => (
-        <View style={[layout.column, styles.row]}>
-          {'list' in row ? (
-            <RestoreListCard item={row} ruleset={ruleset} />
-          ) : (
-            <GroupHeaderRow {...row} />
-          )}
-        </View>
-      )}
+      renderItem={({ item: row }) =>
+        'list' in row ? (
+          <RestoreListCard item={row} ruleset={ruleset} />
+        ) : (
+          <GroupHeaderRow {...row} />
+        )
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
-  header: { paddingVertical: spacing.sm },
-  row: { gap: spacing.sm, paddingBottom: spacing.md },
+  groupHeader: { gap: spacing.sm },
+  header: { paddingTop: spacing.sm },
 });

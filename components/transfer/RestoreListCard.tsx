@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useWarbandName } from '@/components/lists/useWarbandName';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Crest } from '@/components/ui/Crest';
 import { layout } from '@/components/ui/layout';
 import { StatusBadge } from '@/components/ui/StatusBadge';
-import { useLanguage, useLocalize } from '@/components/ui/useLocalize';
+import { useLanguage } from '@/components/ui/useLocalize';
 import { colors, spacing } from '@/constants/theme';
 import { evaluateList } from '@/logic/lists/evaluateList';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
@@ -22,10 +22,8 @@ export function RestoreListCard({
   item: { action, list },
   ruleset,
 }: RestoreListCardProps): ReactElement {
-  const { t } = useTranslation();
-  const localize = useLocalize();
-  const { warband, totalPoints, modelCount, status } = evaluateList(list, ruleset, useLanguage());
-  const warbandName = warband ? localize(warband.name) : t('common.removedWarband');
+  const { warband, totalPoints, status } = evaluateList(list, ruleset, useLanguage());
+  const warbandName = useWarbandName(warband);
   return (
     <Card accessible style={[layout.row, action === 'skip' && styles.skipped]}>
       <Crest warband={warband} width={44} />
@@ -35,7 +33,7 @@ export function RestoreListCard({
           variant="secondary"
           color={action === 'skip' ? 'textOnDisabledSurface' : 'textMutedOnSurface'}
         >
-          {`${warbandName} · ${t('common.models', { count: modelCount })}`}
+          {warbandName}
         </AppText>
         {action !== 'skip' && (
           <View style={[layout.tightRow, styles.result]}>

@@ -46,7 +46,6 @@ export const listContentSchema = z.object({
   entries: createBoundedArraySchema(entryContentSchema, MAX_ENTRY_COUNT),
 });
 
-export type EntryContent = z.infer<typeof entryContentSchema>;
 export type ListContent = z.infer<typeof listContentSchema>;
 
 function getInvalidField(error: z.ZodError): InvalidField {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fixtureRuleset } from '@/testing/fixtureRuleset';
 import { buildEntry, buildList, buildValidList } from '@/testing/listBuilders';

@@ -12,7 +12,7 @@ export interface RestoreItem {
   list: WarbandList;
 }
 
-export interface RestoreOptions {
+interface RestoreOptions {
   ruleset: Ruleset;
   /** Appended to the name of a copy, such as "(copy)". */
   copySuffix: string;

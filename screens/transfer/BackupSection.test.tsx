@@ -75,7 +75,7 @@ it('records no backup when the share sheet fails', async () => {
 });
 
 it('states the limits instead of writing a backup that cannot be restored', async () => {
-  const lists = Array.from({ length: 10_001 }, (_, index) => buildList({ id: `list-${index}` }));
+  const lists = [buildList({ notes: 'a'.repeat(21_000_000) })];
   const app = await renderApp({ url: '/settings', lists });
 
   await press(/Back up lists/);

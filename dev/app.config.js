@@ -6,7 +6,7 @@ module.exports = {
   platforms: [...productionConfig.platforms, 'web'],
   icon: '../assets/images/icon.png',
   android: { ...productionConfig.android, adaptiveIcon: undefined },
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single' },
   plugins: ['expo-router'],
   experiments: { ...productionConfig.experiments, typedRoutes: false },
 };

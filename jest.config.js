@@ -21,8 +21,6 @@ function createPhoneProject(platform) {
       ...sharedConfig.moduleNameMapper,
       '^react-native-worklets$': 'react-native-worklets/src/mock',
       '^react-native-keyboard-controller$': 'react-native-keyboard-controller/jest',
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
   };
 }

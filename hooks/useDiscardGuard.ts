@@ -6,7 +6,7 @@ import { useScreenNavigation } from './useScreenNavigation';
 
 interface DiscardGuard {
   /** True while a navigation is blocked until `discard` or `keepEditing` is called. */
-  isAsking: boolean;
+  isConfirmingDiscard: boolean;
   /** The handler of the header's Back button. */
   goBack(): void;
   discard(): void;
@@ -20,7 +20,7 @@ export function useDiscardGuard(hasUnsavedText: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
   return {
-    isAsking: blockedAction !== null,
+    isConfirmingDiscard: blockedAction !== null,
     // After a blocked call, `screenNavigation.goBack` would ignore every later one as a double tap.
     goBack: hasUnsavedText ? () => router.back() : screenNavigation.goBack,
     discard() {

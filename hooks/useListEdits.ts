@@ -27,36 +27,38 @@ export function useListEdits(listId: string): ListEdits {
   const { listStore, ruleset, services } = useAppContext();
   const { editList, undoEdit, redoEdit } = listStore.getInitialState();
 
-  function edit(applyEdit: ListEdit): void {
+  function editCurrentList(applyEdit: ListEdit): void {
     editList(listId, applyEdit);
   }
 
   function editWithHaptic(applyEdit: ListEdit): void {
     services.playHaptic('impact');
-    edit(applyEdit);
+    editCurrentList(applyEdit);
   }
 
   return {
-    setFields: (fields) => edit((list) => ({ ...list, ...fields })),
+    setFields: (fields) => editCurrentList((list) => ({ ...list, ...fields })),
     addEntry: (profile) =>
       editWithHaptic((list) => entryEdits.addEntry(list, profile, services.createId())),
     removeEntry: (entryId) => editWithHaptic((list) => entryEdits.removeEntry(list, entryId)),
     duplicateEntry: (entryId) =>
       editWithHaptic((list) => entryEdits.duplicateEntry(list, entryId, services.createId())),
-    moveEntry: (entryId, offset) => edit((list) => entryEdits.moveEntry(list, entryId, offset)),
+    moveEntry: (entryId, offset) =>
+      editCurrentList((list) => entryEdits.moveEntry(list, entryId, offset)),
     setQuantity: (entryId, quantity) =>
-      edit((list) => entryEdits.setQuantity(list, entryId, quantity)),
+      editCurrentList((list) => entryEdits.setQuantity(list, entryId, quantity)),
     setModelName: (entryId, modelName) =>
-      edit((list) => entryEdits.setModelName(list, entryId, modelName)),
+      editCurrentList((list) => entryEdits.setModelName(list, entryId, modelName)),
     setWarleader: (entryId, isWarleader) =>
-      edit((list) =>
+      editCurrentList((list) =>
         isWarleader
           ? entryEdits.setWarleader(list, entryId)
           : entryEdits.clearWarleader(list, entryId),
       ),
-    addOption: (entryId, option) => edit((list) => addOption(list, entryId, option, ruleset)),
+    addOption: (entryId, option) =>
+      editCurrentList((list) => addOption(list, entryId, option, ruleset)),
     removeOptions: (entryId, options) =>
-      edit((list) =>
+      editCurrentList((list) =>
         options.reduce((editedList, option) => removeOption(editedList, entryId, option), list),
       ),
     applyFix: (fix) => editWithHaptic((list) => applyFix(list, fix, ruleset, services.createId())),

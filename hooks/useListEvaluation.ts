@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,11 +13,16 @@ export interface EvaluatedList {
   evaluation: ListEvaluation;
 }
 
-/** Returns null when no list has the id `listId`. */
+/**
+ * Returns null when no list has the id `listId`. A covered screen receives an edit at low priority,
+ * after the screen above it has been painted.
+ */
 export function useListEvaluation(listId: string): EvaluatedList | null {
   const { listStore, ruleset } = useAppContext();
   const { i18n } = useTranslation();
-  const list = useStore(listStore, (state) => state.lists.get(listId));
+  const currentList = useStore(listStore, (state) => state.lists.get(listId));
+  const deferredList = useDeferredValue(currentList);
+  const list = useIsFocused() ? currentList : deferredList;
   if (!list) return null;
   return { list, evaluation: evaluateList(list, ruleset, resolveLanguage(i18n.language)) };
 }

@@ -1,17 +1,16 @@
 import { router, useNavigation, type Href } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
 interface ScreenNavigation {
   push(href: Href): void;
-  /** Goes back, or to Lists when there is no earlier screen. */
   goBack(): void;
+  /** Goes back and runs `action` in the same render, so that this screen never shows its result. */
+  goBackAndRun(action: () => void): void;
+  /** Like `goBackAndRun`, but returns to Lists. */
+  goHomeAndRun(action: () => void): void;
   /** Runs `action`, which must navigate away from the screen. */
   leaveScreen(action: () => void): void;
-}
-
-function goBackOrHome(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** After one navigation, further ones are ignored until the screen has focus again (double taps). */
@@ -32,9 +31,27 @@ export function useScreenNavigation(): ScreenNavigation {
     action();
   }
 
+  // `navigation` acts at once, whereas `router` queues its actions until after the next render.
+  function goBackAndRun(action: () => void): void {
+    leaveScreen(() => {
+      if (navigation.canGoBack()) navigation.goBack();
+      else router.replace('/');
+      action();
+    });
+  }
+
+  function goHomeAndRun(action: () => void): void {
+    leaveScreen(() => {
+      navigation.dispatch(StackActions.popToTop());
+      action();
+    });
+  }
+
   return {
-    leaveScreen,
     push: (href) => leaveScreen(() => router.push(href)),
-    goBack: () => leaveScreen(goBackOrHome),
+    goBack: () => goBackAndRun(() => {}),
+    goBackAndRun,
+    goHomeAndRun,
+    leaveScreen,
   };
 }

@@ -1,20 +1,21 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 
-import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, motion, spacing } from '@/constants/theme';
 import { evaluateEntry } from '@/logic/lists/evaluateEntry';
 import type { ListEntry } from '@/logic/lists/types';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
 import type { Warband } from '@/logic/ruleset/schema';
 
 import { EntrySummary } from './EntrySummary';
+import { SwipeToRemove } from './SwipeToRemove';
 
-const REMOVE_ACTION_WIDTH = 92;
+const ROW_ENTERING = FadeIn.duration(motion.durationMs);
+const ROW_EXITING = FadeOut.duration(motion.durationMs);
+const ROW_TRANSITION = LinearTransition.duration(motion.durationMs);
 
 interface EntryRowProps {
   entry: ListEntry;
@@ -45,45 +46,35 @@ export const EntryRow = memo(function EntryRow({
   }
 
   return (
-    <ReanimatedSwipeable
-      containerStyle={styles.container}
-      overshootRight={false}
-      onSwipeableOpen={() => onRemove(entryId)}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.removeAction}>
-          <Icon name="delete" color="textOnBackground" />
-          <AppText variant="secondaryBold" color="textOnBackground" maxFontSizeMultiplier={1.2}>
-            {t('common.remove')}
-          </AppText>
-        </View>
-      )}
+    <Animated.View
+      entering={ROW_ENTERING}
+      exiting={ROW_EXITING}
+      layout={ROW_TRANSITION}
+      style={styles.row}
     >
-      <PressableCard
-        accessibilityActions={[
-          { name: 'remove', label: t('common.remove') },
-          { name: 'longpress', label: t('unit.menu') },
-        ]}
-        onAccessibilityAction={runAccessibilityAction}
-        onPress={() => onOpen(entryId)}
-        onLongPress={() => onOpenMenu(entryId)}
-        style={hasError && styles.invalidCard}
-      >
-        <EntrySummary entry={evaluateEntry(entry, ruleset)} warband={warband} hasError={hasError} />
-      </PressableCard>
-    </ReanimatedSwipeable>
+      <SwipeToRemove onRemove={() => onRemove(entryId)}>
+        <PressableCard
+          accessibilityActions={[
+            { name: 'remove', label: t('common.remove') },
+            { name: 'longpress', label: t('unit.menu') },
+          ]}
+          onAccessibilityAction={runAccessibilityAction}
+          onPress={() => onOpen(entryId)}
+          onLongPress={() => onOpenMenu(entryId)}
+          style={hasError && styles.invalidCard}
+        >
+          <EntrySummary
+            entry={evaluateEntry(entry, ruleset)}
+            warband={warband}
+            hasError={hasError}
+          />
+        </PressableCard>
+      </SwipeToRemove>
+    </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { paddingBottom: spacing.md + 2 },
+  row: { marginBottom: spacing.md + 2 },
   invalidCard: { borderColor: colors.statusErrorHighlight, backgroundColor: colors.surfaceError },
-  removeAction: {
-    width: REMOVE_ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginLeft: spacing.sm,
-    marginBottom: spacing.md + 2,
-    borderRadius: radii.md,
-    backgroundColor: colors.statusError,
-  },
 });

@@ -4,7 +4,9 @@ import type { TextInputProps } from 'react-native';
 import type { ZodType } from 'zod';
 
 import { Dialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { TextField } from '@/components/ui/TextField';
+import { useDelayedFocus } from '@/components/ui/useDelayedFocus';
 
 import { describeFieldError } from './describeFieldError';
 
@@ -34,6 +36,7 @@ export function InputDialog<Value>({
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const inputRef = useDelayedFocus(!isConfirmingDiscard);
   const result = schema.safeParse(text);
 
   function submitText(): void {
@@ -50,14 +53,7 @@ export function InputDialog<Value>({
 
   if (isConfirmingDiscard) {
     return (
-      <Dialog
-        title={t('listForm.discard.title')}
-        confirmLabel={t('listForm.discard.confirm')}
-        cancelLabel={t('listForm.discard.cancel')}
-        destructive
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      <DiscardDialog onDiscard={onClose} onKeepEditing={() => setIsConfirmingDiscard(false)} />
     );
   }
   return (
@@ -75,7 +71,7 @@ export function InputDialog<Value>({
         returnKeyType={fieldProps.multiline ? 'default' : 'done'}
         selectTextOnFocus={!fieldProps.multiline}
         error={isSubmitted ? describeFieldError(result.error?.issues[0]?.message, t) : undefined}
-        autoFocus
+        ref={inputRef}
         onSurface
       />
     </Dialog>

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { PulseOnChange } from '@/components/ui/PulseOnChange';
 import { Stepper } from '@/components/ui/Stepper';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, radii, spacing } from '@/constants/theme';
 import { FIRST_ROUND, MAX_ROUND } from '@/logic/gameSession/schema';
@@ -26,11 +27,9 @@ function RoutStatus({ lossesUntilRoutTest }: { lossesUntilRoutTest: number }): R
   const { t } = useTranslation();
   const isDue = lossesUntilRoutTest === 0;
   const color = isDue ? 'textOnBackground' : 'textMutedOnSurface';
+  useAnnouncement(isDue ? t('play.routTestDue') : undefined);
   return (
-    <View
-      aria-live="polite"
-      style={[layout.tightRow, styles.routStatus, isDue && styles.dueRoutStatus]}
-    >
+    <View style={[layout.tightRow, styles.routStatus, isDue && styles.dueRoutStatus]}>
       <Icon name={isDue ? 'warning' : 'flag'} size={16} color={color} />
       <AppText
         variant="secondaryBold"

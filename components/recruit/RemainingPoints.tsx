@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeRemainingPoints } from '@/components/editor/describeRemainingPoints';
 import { AppText } from '@/components/ui/AppText';
 import { PulseOnChange } from '@/components/ui/PulseOnChange';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 interface RemainingPointsProps {
@@ -14,15 +15,17 @@ interface RemainingPointsProps {
 
 export function RemainingPoints({ totalPoints, pointsBudget }: RemainingPointsProps): ReactElement {
   const { t } = useTranslation();
+  const label = describeRemainingPoints(totalPoints, pointsBudget, t);
+  useAnnouncement(label);
   return (
     <PulseOnChange value={totalPoints}>
-      <View aria-live="polite" style={styles.pill}>
+      <View style={styles.pill}>
         <AppText
           variant="rowTitle"
           color={totalPoints > pointsBudget ? 'textErrorOnBackground' : 'accent'}
           maxFontSizeMultiplier={1.2}
         >
-          {describeRemainingPoints(totalPoints, pointsBudget, t)}
+          {label}
         </AppText>
       </View>
     </PulseOnChange>

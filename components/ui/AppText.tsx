@@ -3,6 +3,9 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '@/constants/theme';
 
+/** iOS can scale text beyond 300%, at which single words no longer fit a phone's width. */
+const MAX_FONT_SCALE = 2;
+
 export type ColorToken = keyof typeof colors;
 
 interface AppTextProps extends TextProps {
@@ -23,6 +26,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

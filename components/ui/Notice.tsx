@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { TONES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone: Tone;
@@ -18,10 +19,16 @@ interface NoticeProps {
 /** An inline message that screen readers announce. */
 export function Notice({ tone, message, action }: NoticeProps): ReactElement {
   const { backgroundColor, textColor, defaultIcon } = TONES[tone];
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" style={[layout.row, styles.notice, { backgroundColor }]}>
+    <View role="alert" style={[layout.row, styles.notice, { backgroundColor }]}>
       <Icon name={tone === 'error' ? 'error' : defaultIcon} size={20} color={textColor} />
-      <AppText variant="secondaryBold" color={textColor} style={styles.message}>
+      <AppText
+        variant="secondaryBold"
+        color={textColor}
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && (
@@ -30,7 +37,7 @@ export function Notice({ tone, message, action }: NoticeProps): ReactElement {
           onPress={action.onPress}
           style={({ pressed }) => [styles.action, pressed && layout.pressed]}
         >
-          <AppText variant="sectionHeader" color={textColor} centered>
+          <AppText variant="sectionHeader" color={textColor} maxFontSizeMultiplier={1.2} centered>
             {action.label}
           </AppText>
         </Pressable>

@@ -1,5 +1,4 @@
 import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -17,7 +16,6 @@ interface OverlayProps {
 }
 
 function NativeModal({ onClose, children }: OverlayProps): ReactElement {
-  const { t } = useTranslation();
   const nestedHandlerRef = useRef<CloseHandler | null>(null);
 
   function setNestedHandler(handler: CloseHandler | null): void {
@@ -36,8 +34,9 @@ function NativeModal({ onClose, children }: OverlayProps): ReactElement {
         onAccessibilityEscape={requestClose}
       >
         <Pressable
-          role="button"
-          aria-label={t('common.close')}
+          accessible={false}
+          importantForAccessibility="no"
+          tabIndex={-1}
           onPress={requestClose}
           style={styles.backdrop}
         />

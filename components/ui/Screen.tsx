@@ -25,8 +25,10 @@ interface ScreenProps {
   onBack?: () => void;
   /** A control at the end of the header. */
   headerAction?: ReactNode;
-  /** The main actions, in a row above the home indicator or the keyboard. */
+  /** The main actions, in a row above the home indicator. */
   footer?: ReactNode;
+  /** Lifts the footer above the keyboard. */
+  hasForm?: boolean;
   children: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Screen({
   onBack,
   headerAction,
   footer,
+  hasForm = false,
   children,
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +76,7 @@ export function Screen({
       </View>
       <View style={layout.fill}>{children}</View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView enabled={hasForm} offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
             <View style={[layout.column, layout.row]}>{footer}</View>
           </View>

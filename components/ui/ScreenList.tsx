@@ -5,14 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 import { layout } from './layout';
+import { useIsFirstRender } from './useIsFirstRender';
 
 /** With position maintenance on, a row inserted at the top can land above the viewport. */
 const POSITION_MAINTENANCE = { disabled: true };
 
 /** A FlashList whose rows are in the screen's content column, with a gap between them. */
 export function ScreenList<Item>({ renderItem, ...listProps }: FlashListProps<Item>): ReactElement {
+  const isFirstRender = useIsFirstRender();
   return (
     <FlashList
+      // Rows outside the viewport are mounted after the first paint.
+      drawDistance={isFirstRender ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={POSITION_MAINTENANCE}

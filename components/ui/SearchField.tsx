@@ -6,6 +6,7 @@ import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useDelayedFocus } from './useDelayedFocus';
 
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
@@ -19,9 +20,10 @@ export function SearchField({
   label,
   query,
   onChangeQuery,
-  autoFocus,
+  autoFocus = false,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const inputRef = useDelayedFocus(autoFocus);
   return (
     <View style={styles.box}>
       <Icon name="search" color="textMutedOnBackground" />
@@ -35,7 +37,7 @@ export function SearchField({
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus={autoFocus}
+        ref={inputRef}
         value={query}
         onChangeText={onChangeQuery}
         style={styles.input}

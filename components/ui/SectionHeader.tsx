@@ -16,7 +16,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, children }: SectionHeaderProps): ReactElement {
   return (
-    <View style={[layout.row, !children && styles.withoutControls]}>
+    <View style={[styles.header, !children && styles.withoutControls]}>
       <AppText role="heading" variant="sectionHeader" color="accent" style={layout.shrink}>
         {title}
       </AppText>
@@ -32,6 +32,7 @@ export function SectionHeader({ title, detail, children }: SectionHeaderProps): 
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   withoutControls: { paddingTop: spacing.md },
   rule: { flex: 1, height: 1, backgroundColor: colors.divider },
 });

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, typography } from '@/constants/theme';
 import { STAT_KEYS } from '@/logic/ruleset/constants';
 import type { StatLine } from '@/logic/ruleset/schema';
-
-import { AppText } from './AppText';
 
 /** Nine cells must fit a 320 pt screen at any font scale. */
 const MAX_FONT_SCALE = 1.25;
@@ -36,21 +34,15 @@ export function StatBlock({
             dimmed && styles.dimmedCell,
           ]}
         >
-          <AppText
-            variant="caption"
-            color="textOnBackground"
+          <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.heading, dimmed && styles.dimmedHeading]}
           >
             {t(`common.stats.${statKey}`)}
-          </AppText>
-          <AppText
-            variant={size === 'large' ? 'cardTitle' : 'rowTitle'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={styles[size]}
-          >
+          </Text>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles[size]}>
             {stats[statKey]}
-          </AppText>
+          </Text>
         </View>
       ))}
     </View>
@@ -69,8 +61,24 @@ const styles = StyleSheet.create({
   cell: { flex: 1, backgroundColor: colors.surfaceRaised },
   alternateCell: { backgroundColor: colors.surfaceSunken },
   dimmedCell: { backgroundColor: colors.surfaceDisabled },
-  heading: { paddingVertical: 1, textAlign: 'center', backgroundColor: colors.outline },
+  heading: {
+    ...typography.caption,
+    color: colors.textOnBackground,
+    paddingVertical: 1,
+    textAlign: 'center',
+    backgroundColor: colors.outline,
+  },
   dimmedHeading: { backgroundColor: colors.outlineDisabled },
-  regular: { paddingVertical: 1, textAlign: 'center' },
-  large: { paddingVertical: 5, textAlign: 'center' },
+  regular: {
+    ...typography.rowTitle,
+    color: colors.textOnSurface,
+    paddingVertical: 1,
+    textAlign: 'center',
+  },
+  large: {
+    ...typography.cardTitle,
+    color: colors.textOnSurface,
+    paddingVertical: 5,
+    textAlign: 'center',
+  },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fonts, radii, spacing } from '@/constants/theme';
@@ -7,6 +8,7 @@ import { countCodePoints } from '@/logic/text/codePoints';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<
   TextInputProps,
@@ -30,7 +32,9 @@ export function TextField({
   onSurface = false,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const length = countCodePoints(inputProps.value.trim());
   const errorColor = onSurface ? 'statusError' : 'textErrorOnBackground';
   return (
@@ -48,6 +52,10 @@ export function TextField({
           placeholderTextColor={colors.textMutedOnSurface}
           selectionColor={colors.selection}
           keyboardAppearance="dark"
+          // The button above the iOS number pad is otherwise labelled in English.
+          inputAccessoryViewButtonLabel={
+            inputProps.inputMode === 'numeric' ? t('common.done') : undefined
+          }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -64,7 +72,7 @@ export function TextField({
         )}
       </View>
       {error !== undefined && (
-        <View role="alert" aria-live="polite" style={layout.tightRow}>
+        <View role="alert" style={layout.tightRow}>
           <Icon name="error" size={16} color={errorColor} />
           <AppText variant="secondaryBold" color={errorColor} style={layout.fill}>
             {error}

@@ -7,6 +7,9 @@ import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { PulseOnChange } from '@/components/ui/PulseOnChange';
 
+/** Larger text would leave too little width for the Save button beside it. */
+const MAX_FONT_SCALE = 1.3;
+
 interface EntryCostProps {
   cost: number;
   totalPoints: number;
@@ -32,7 +35,7 @@ export function EntryCost({
     >
       <View style={layout.tightRow}>
         <PulseOnChange value={cost}>
-          <AppText variant="screenTitle" color="accent">
+          <AppText variant="screenTitle" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('common.points', { count: cost })}
           </AppText>
         </PulseOnChange>
@@ -40,6 +43,7 @@ export function EntryCost({
       </View>
       <AppText
         variant="secondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         color={totalPoints > pointsBudget ? 'textErrorOnBackground' : 'textOnBackground'}
       >
         {t('unit.listTotal', { totalPoints, pointsBudget })}

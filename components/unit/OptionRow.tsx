@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getOptionName } from '@/components/editor/entryText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Divider } from '@/components/ui/Divider';
 import { useLocalize } from '@/components/ui/useLocalize';
 import type { ResolvedOption } from '@/logic/lists/types';
 
 interface OptionRowProps {
   option: ResolvedOption;
+  hasDivider: boolean;
   isExclusive: boolean;
   isSelected: boolean;
   block: 'slotsFull' | 'needsMount' | null;
@@ -17,6 +19,7 @@ interface OptionRowProps {
 
 export const OptionRow = memo(function OptionRow({
   option,
+  hasDivider,
   isExclusive,
   isSelected,
   block,
@@ -30,14 +33,17 @@ export const OptionRow = memo(function OptionRow({
     option.text && localize(option.text),
   ];
   return (
-    <ChoiceRow
-      role={isExclusive ? 'radio' : 'checkbox'}
-      title={getOptionName(option, t, localize)}
-      description={sentences.filter(Boolean).join(' ') || undefined}
-      detail={option.unitCost === 0 ? t('common.free') : `+${option.unitCost}`}
-      checked={isSelected}
-      disabled={block !== null}
-      onPress={() => (isSelected && !isExclusive ? onRemove([option]) : onAdd(option))}
-    />
+    <>
+      {hasDivider && <Divider />}
+      <ChoiceRow
+        role={isExclusive ? 'radio' : 'checkbox'}
+        title={getOptionName(option, t, localize)}
+        description={sentences.filter(Boolean).join(' ') || undefined}
+        detail={option.unitCost === 0 ? t('common.free') : `+${option.unitCost}`}
+        checked={isSelected}
+        disabled={block !== null}
+        onPress={() => (isSelected && !isExclusive ? onRemove([option]) : onAdd(option))}
+      />
+    </>
   );
 });

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { ChoiceRow } from '@/components/ui/ChoiceRow';
-import { Divider } from '@/components/ui/Divider';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useLocalize } from '@/components/ui/useLocalize';
 import { hasOption } from '@/logic/lists/optionEdits';
@@ -13,9 +11,10 @@ import type { EvaluatedEntry, OptionReference } from '@/logic/lists/types';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
 
 import { MountDetails } from './MountDetails';
+import { NoneRow } from './NoneRow';
 import { OptionRow } from './OptionRow';
 
-interface OptionSectionProps {
+export interface OptionSectionProps {
   group: OptionGroup;
   entry: EvaluatedEntry;
   ruleset: Ruleset;
@@ -45,10 +44,6 @@ export function OptionSection({
     return isExclusive ? t('unit.chooseOne') : undefined;
   }
 
-  // "None" also clears a mount that is no longer among the options.
-  const clearedOptions =
-    kind === 'mount' ? entry.options.filter((option) => option.kind === 'mount') : options;
-
   return (
     <>
       <SectionHeader
@@ -58,9 +53,9 @@ export function OptionSection({
       <Card flush role={isExclusive ? 'radiogroup' : undefined}>
         {options.map((option, index) => (
           <Fragment key={option.id}>
-            {index > 0 && <Divider />}
             <OptionRow
               option={option}
+              hasDivider={index > 0}
               isExclusive={isExclusive}
               isSelected={hasOption(source, option)}
               block={getOptionBlock(option, group, source, ruleset)}
@@ -73,15 +68,12 @@ export function OptionSection({
           </Fragment>
         ))}
         {isExclusive && (
-          <>
-            <Divider />
-            <ChoiceRow
-              role="radio"
-              title={kind === 'mount' ? t('unit.noMount') : t('unit.none')}
-              checked={selectionCount === 0}
-              onPress={() => onRemove(clearedOptions)}
-            />
-          </>
+          <NoneRow
+            kind={kind}
+            isSelected={selectionCount === 0}
+            options={options}
+            onRemove={onRemove}
+          />
         )}
       </Card>
       {hasFullSlots && (

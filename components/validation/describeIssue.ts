@@ -36,12 +36,10 @@ export function describeIssue(
 ): IssueText {
   const entry = entries.find(({ id }) => id === issue.entryId);
   if (issue.code === 'OPTION_INVALID') {
-    return describeInvalidOption(
-      issue.params,
-      entry ? getEntryName(entry, localize) : '',
-      t,
-      localize,
-    );
+    // An issue of the profile names the profile, even when the player has named the model.
+    const isProfileIssue = issue.params.reason === 'profileRemoved';
+    const name = entry && (isProfileIssue ? localize(entry.name) : getEntryName(entry, localize));
+    return describeInvalidOption(issue.params, name ?? '', t, localize);
   }
   if (issue.code === 'UNTRANSLATED') {
     const { count, firstName } = issue.params;

@@ -8,7 +8,7 @@ import { ContactFields } from '@/components/feedback/ContactFields';
 import { ContactNoticeBar } from '@/components/feedback/ContactNoticeBar';
 import { MessageList } from '@/components/feedback/MessageList';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Screen } from '@/components/ui/Screen';
 import { FormScrollView } from '@/components/ui/ScreenScrollView';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -50,6 +50,7 @@ export function ContactFormScreen(): ReactElement {
     <Screen
       title={t('contact.title')}
       onBack={guard.goBack}
+      hasForm
       footer={
         <Button
           icon="send"
@@ -73,15 +74,8 @@ export function ContactFormScreen(): ReactElement {
       {feedback.notice && (
         <ContactNoticeBar notice={feedback.notice} onDismiss={feedback.dismissNotice} />
       )}
-      {guard.isAsking && (
-        <Dialog
-          title={t('listForm.discard.title')}
-          confirmLabel={t('listForm.discard.confirm')}
-          cancelLabel={t('listForm.discard.cancel')}
-          destructive
-          onConfirm={guard.discard}
-          onCancel={guard.keepEditing}
-        />
+      {guard.isConfirmingDiscard && (
+        <DiscardDialog onDiscard={guard.discard} onKeepEditing={guard.keepEditing} />
       )}
     </Screen>
   );

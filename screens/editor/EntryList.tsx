@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
+import { View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { EntryRow } from '@/components/editor/EntryRow';
-import { layout } from '@/components/ui/layout';
 import { MessagePanel } from '@/components/ui/MessagePanel';
-import { motion, sizes } from '@/constants/theme';
+import { useIsFirstRender } from '@/components/ui/useIsFirstRender';
 import { useListEdits } from '@/hooks/useListEdits';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
 import { useRuleset } from '@/hooks/useRuleset';
 import { getErrors } from '@/logic/lists/issues';
 
-const ROW_ENTERING = FadeIn.duration(motion.durationMs);
-const ROW_EXITING = FadeOut.duration(motion.durationMs);
-const ROW_TRANSITION = LinearTransition.duration(motion.durationMs);
+/** The rows that fit under the summary on a large phone. */
+const FIRST_RENDER_ROW_COUNT = 6;
 
 interface EntryListProps extends EvaluatedList {
-  header: ReactElement;
-  footer: ReactElement | null;
   onOpenEntry: (entryId: string) => void;
   onOpenEntryMenu: (entryId: string) => void;
 }
@@ -26,48 +22,37 @@ interface EntryListProps extends EvaluatedList {
 export function EntryList({
   list,
   evaluation,
-  header,
-  footer,
   onOpenEntry,
   onOpenEntryMenu,
 }: EntryListProps): ReactElement {
   const { t } = useTranslation();
   const ruleset = useRuleset();
   const { removeEntry } = useListEdits(list.id);
+  const entries = useIsFirstRender() ? list.entries.slice(0, FIRST_RENDER_ROW_COUNT) : list.entries;
   const invalidEntryIds = new Set(getErrors(evaluation.issues).map((issue) => issue.entryId));
   return (
-    <Animated.FlatList
-      data={list.entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => (
-        <Animated.View entering={ROW_ENTERING} exiting={ROW_EXITING}>
+    <LayoutAnimationConfig skipEntering skipExiting>
+      <View collapsable={false}>
+        {entries.map((entry) => (
           <EntryRow
-            entry={item}
+            key={entry.id}
+            entry={entry}
             ruleset={ruleset}
             warband={evaluation.warband}
-            hasError={invalidEntryIds.has(item.id)}
+            hasError={invalidEntryIds.has(entry.id)}
             onOpen={onOpenEntry}
             onOpenMenu={onOpenEntryMenu}
             onRemove={removeEntry}
           />
-        </Animated.View>
-      )}
-      itemLayoutAnimation={ROW_TRANSITION}
-      skipEnteringExitingAnimations
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={
-        <MessagePanel
-          icon="groups"
-          title={t('editor.empty.title')}
-          message={t('editor.empty.message')}
-        />
-      }
-      contentContainerStyle={[layout.column, styles.content]}
-    />
+        ))}
+        {entries.length === 0 && (
+          <MessagePanel
+            icon="groups"
+            title={t('editor.empty.title')}
+            message={t('editor.empty.message')}
+          />
+        )}
+      </View>
+    </LayoutAnimationConfig>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: sizes.snackbarClearance },
-});

@@ -18,8 +18,8 @@ interface EntryMenuProps {
   evaluation: ListEvaluation;
   entry: EvaluatedEntry;
   onClose: () => void;
-  /** Called before an action whose result is visible only in the List editor. */
-  onShowList?: () => void;
+  /** Runs an edit whose result is visible only in the List editor. */
+  onListEdit: (runEdit: () => void) => void;
 }
 
 /** The actions on one entry, and the sheets that they open. */
@@ -28,7 +28,7 @@ export function EntryMenu({
   evaluation,
   entry,
   onClose,
-  onShowList,
+  onListEdit,
 }: EntryMenuProps): ReactElement {
   const { t } = useTranslation();
   const localize = useLocalize();
@@ -36,10 +36,9 @@ export function EntryMenu({
   const [step, setStep] = useState<'menu' | 'name' | 'cost' | 'reorder'>('menu');
   const entryCount = evaluation.entries.length;
 
-  function runOnList(applyEdit: (entryId: string) => void): void {
+  function closeAndEditList(applyEdit: (entryId: string) => void): void {
     onClose();
-    onShowList?.();
-    applyEdit(entry.id);
+    onListEdit(() => applyEdit(entry.id));
   }
 
   const reorderItem: MenuItem = {
@@ -57,14 +56,14 @@ export function EntryMenu({
         entryCount >= MAX_ENTRY_COUNT
           ? t('recruit.blocked.listFull', { limit: MAX_ENTRY_COUNT })
           : undefined,
-      onPress: () => runOnList(edits.duplicateEntry),
+      onPress: () => closeAndEditList(edits.duplicateEntry),
     },
     ...(entryCount > 1 ? [reorderItem] : []),
     {
       icon: 'delete',
       label: t('common.remove'),
       destructive: true,
-      onPress: () => runOnList(edits.removeEntry),
+      onPress: () => closeAndEditList(edits.removeEntry),
     },
   ];
 

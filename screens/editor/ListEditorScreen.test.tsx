@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import {
   getTexts,
@@ -14,8 +15,14 @@ import { failInserts } from '@/testing/sqlConnection';
 
 const anyTitle = /^(Captain|2× Spearman|3× Archer)$/;
 
-async function swipeEntry(index) {
-  act(() => screen.UNSAFE_getAllByType(ReanimatedSwipeable)[index].props.onSwipeableOpen());
+async function swipeEntry(index, translationX = -150) {
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector)[index].props;
+  act(() =>
+    fireGestureHandler(gesture, [
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX },
+    ]),
+  );
   await advanceTime();
 }
 
@@ -75,6 +82,14 @@ describe('removing an entry', () => {
     expect(getTexts(anyTitle)).toEqual(['Captain', '3× Archer']);
   });
 
+  it('is not triggered by a short swipe', async () => {
+    await openEditor(buildValidList());
+
+    await swipeEntry(1, -40);
+
+    expect(getTexts(anyTitle)).toEqual(['Captain', '2× Spearman', '3× Archer']);
+  });
+
   it('works through an accessibility action', async () => {
     await openEditor(buildValidList());
 
@@ -107,6 +122,7 @@ describe('removing an entry', () => {
   it('hides the snackbar after six seconds', async () => {
     await openEditor(buildValidList());
     await swipeEntry(1);
+    expect(screen.getByText('2× Spearman removed')).toBeOnTheScreen();
 
     await advanceTime(6000);
 

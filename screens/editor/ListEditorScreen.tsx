@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DataUpdateNotice } from '@/components/editor/DataUpdateNotice';
 import { ListSummaryPanel } from '@/components/editor/ListSummaryPanel';
@@ -12,7 +12,7 @@ import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useDataUpdate } from '@/hooks/useDataUpdate';
 import { useErrorHaptic } from '@/hooks/useErrorHaptic';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
@@ -39,27 +39,6 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
   const listId = list.id;
   const { warband, totalPoints, modelCount } = evaluation;
   const menuEntry = evaluation.entries.find((entry) => entry.id === menuEntryId);
-
-  const header = (
-    <View style={styles.header}>
-      <View style={layout.stack}>
-        <ListSummaryPanel
-          warband={warband}
-          totalPoints={totalPoints}
-          pointsBudget={list.pointsBudget}
-          modelCount={modelCount}
-        />
-        {dataUpdate && <DataUpdateNotice dataUpdate={dataUpdate} onDismiss={dismissDataUpdate} />}
-        <ValidationBanner
-          evaluation={evaluation}
-          onPress={() => push(`/lists/${listId}/validation`)}
-        />
-      </View>
-      <SectionHeader title={t('editor.units')}>
-        <HistoryButtons listId={listId} />
-      </SectionHeader>
-    </View>
-  );
 
   const footer = (
     <>
@@ -101,18 +80,34 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
       }
       footer={footer}
     >
-      <EntryList
-        list={list}
-        evaluation={evaluation}
-        header={header}
-        footer={
-          list.notes ? (
-            <NotesCard notes={list.notes} onEdit={() => setOpenOverlay('notes')} />
-          ) : null
-        }
-        onOpenEntry={(entryId) => push(`/lists/${listId}/entries/${entryId}`)}
-        onOpenEntryMenu={setMenuEntryId}
-      />
+      <ScrollView contentContainerStyle={[layout.column, styles.content]}>
+        {' '}
+        <View style={layout.stack}>
+          <ListSummaryPanel
+            warband={warband}
+            totalPoints={totalPoints}
+            pointsBudget={list.pointsBudget}
+            modelCount={modelCount}
+          />
+          {dataUpdate && <DataUpdateNotice dataUpdate={dataUpdate} onDismiss={dismissDataUpdate} />}
+          <ValidationBanner
+            evaluation={evaluation}
+            onPress={() => push(`/lists/${listId}/validation`)}
+          />
+        </View>
+        <SectionHeader title={t('editor.units')}>
+          <HistoryButtons listId={listId} />
+        </SectionHeader>
+        <EntryList
+          list={list}
+          evaluation={evaluation}
+          onOpenEntry={(entryId) => push(`/lists/${listId}/entries/${entryId}`)}
+          onOpenEntryMenu={setMenuEntryId}
+        />
+        {list.notes !== '' && (
+          <NotesCard notes={list.notes} onEdit={() => setOpenOverlay('notes')} />
+        )}
+      </ScrollView>
       <RemovalSnackbar list={list} />
       {openOverlay === 'menu' && (
         <ListMenu listId={listId} origin="editor" onClose={() => setOpenOverlay(null)} />
@@ -126,6 +121,7 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
           evaluation={evaluation}
           entry={menuEntry}
           onClose={() => setMenuEntryId(null)}
+          onListEdit={(runEdit) => runEdit()}
         />
       )}
     </Screen>
@@ -133,5 +129,5 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm, paddingBottom: sizes.snackbarClearance },
 });

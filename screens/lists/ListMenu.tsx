@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,10 +39,10 @@ export function ListMenu({ listId, origin, onClose }: ListMenuProps): ReactEleme
   }
 
   /** The result of a duplicate or a delete is visible only on Lists. */
-  function runOnLists(action: () => void): void {
+  function returnToListsAndRun(action: () => void): void {
     onClose();
-    if (origin === 'editor') router.dismissTo('/');
-    action();
+    if (origin === 'editor') navigation.goHomeAndRun(action);
+    else action();
   }
 
   const playItem: MenuItem = {
@@ -60,7 +60,7 @@ export function ListMenu({ listId, origin, onClose }: ListMenuProps): ReactEleme
     {
       icon: 'content-copy',
       label: t('lists.menu.duplicate'),
-      onPress: () => runOnLists(() => duplicateList(listId, t('lists.copySuffix'))),
+      onPress: () => returnToListsAndRun(() => duplicateList(listId, t('lists.copySuffix'))),
     },
     { icon: 'edit', label: t('lists.menu.rename'), onPress: () => setStep('name') },
     { icon: 'toll', label: t('lists.menu.changeBudget'), onPress: () => setStep('pointsBudget') },
@@ -92,7 +92,7 @@ export function ListMenu({ listId, origin, onClose }: ListMenuProps): ReactEleme
             message={t('lists.deleteDialog.message')}
             confirmLabel={t('common.delete')}
             destructive
-            onConfirm={() => runOnLists(() => deleteList(listId))}
+            onConfirm={() => returnToListsAndRun(() => deleteList(listId))}
             onCancel={onClose}
           />
         );

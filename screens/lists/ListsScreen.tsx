@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyLists } from '@/components/lists/EmptyLists';
-import { ListsHero } from '@/components/lists/ListsHero';
+import { ListsHeader } from '@/components/lists/ListsHeader';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { MessagePanel } from '@/components/ui/MessagePanel';
@@ -49,7 +49,7 @@ export function ListsScreen(): ReactElement {
 
   const header = (
     <>
-      <ListsHero
+      <ListsHeader
         edition={ruleset.info.edition}
         onBrowse={() => push('/browse')}
         onOpenSettings={() => push('/settings')}

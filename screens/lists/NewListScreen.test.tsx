@@ -70,3 +70,12 @@ it('creates one list on a double tap', async () => {
 
   expect(app.listStore.getState().lists.size).toBe(1);
 });
+
+it('asks before Back discards a typed name', async () => {
+  await renderApp({ url: '/new' });
+  await typeText('Name', 'Raiders');
+
+  await press('Back');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +8,13 @@ import { describeFieldError } from '@/components/lists/describeFieldError';
 import { WarbandPicker } from '@/components/lists/WarbandPicker';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
 import { FormScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useListActions } from '@/hooks/useListActions';
 import { useRuleset } from '@/hooks/useRuleset';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
@@ -52,9 +54,13 @@ export function NewListScreen(): ReactElement {
     fieldState: budgetState,
   } = useController({ control, name: 'pointsBudget' });
 
+  const [isCreated, setIsCreated] = useState(false);
+  const guard = useDiscardGuard(nameField.value.trim() !== '' && !isCreated);
+
   const submitForm = handleSubmit(
     (fields) => {
       if (!warband) return;
+      setIsCreated(true);
       navigation.leaveScreen(() =>
         router.replace(`/lists/${createList({ ...fields, warbandId: warband.id })}`),
       );
@@ -66,7 +72,8 @@ export function NewListScreen(): ReactElement {
     <Screen
       title={t('listForm.title')}
       warband={warband}
-      onBack={navigation.goBack}
+      onBack={guard.goBack}
+      hasForm
       footer={<Button label={t('listForm.create')} onPress={() => void submitForm()} grow />}
     >
       <FormScrollView>
@@ -113,6 +120,9 @@ export function NewListScreen(): ReactElement {
           onSelect={budgetField.onChange}
         />
       </FormScrollView>
+      {guard.isConfirmingDiscard && (
+        <DiscardDialog onDiscard={guard.discard} onKeepEditing={guard.keepEditing} />
+      )}
     </Screen>
   );
 }

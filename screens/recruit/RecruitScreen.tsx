@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -35,17 +34,13 @@ function buildCatalogue(offers: RecruitOffer[], archetypes: Archetype[]): Catalo
 
 export function RecruitScreen({ list, evaluation }: EvaluatedList): ReactElement {
   const { t } = useTranslation();
-  const { goBack, leaveScreen } = useScreenNavigation();
+  const { goBack, goBackAndRun } = useScreenNavigation();
   const ruleset = useRuleset();
-  const listId = list.id;
-  const { addEntry } = useListEdits(listId);
+  const { addEntry } = useListEdits(list.id);
   const [filter, setFilter] = useState<Archetype | 'all'>('all');
 
   function recruitAndReturn(profile: UnitProfile): void {
-    leaveScreen(() => {
-      addEntry(profile);
-      router.dismissTo(`/lists/${listId}`);
-    });
+    goBackAndRun(() => addEntry(profile));
   }
 
   const { warband, entries, totalPoints } = evaluation;

@@ -65,7 +65,7 @@ it('expands a special rule', async () => {
   expect(screen.getByText('Allies use this Ld.')).toBeOnTheScreen();
 });
 
-it('shows cost lines that add up to the entry cost', async () => {
+it('opens one cost line each for the profile and its option', async () => {
   await openUnit(buildEntry('spearman', { quantity: 2, equipmentIds: ['shield'] }));
 
   await press(/^18 pts/);

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,21 +24,11 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
   const { t } = useTranslation();
   const localize = useLocalize();
   const isCompact = useIsCompact();
-  const { goBack, leaveScreen } = useScreenNavigation();
+  const { goBack, goBackAndRun } = useScreenNavigation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const listId = list.id;
   const { removeEntry } = useListEdits(listId);
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'cost' | null>(null);
-
-  /** Every change is already stored, so Save only navigates. */
-  function returnToList(): void {
-    leaveScreen(() => router.dismissTo(`/lists/${listId}`));
-  }
-
-  function removeAndReturn(): void {
-    returnToList();
-    removeEntry(entryId);
-  }
 
   const entry = evaluation.entries.find(({ id }) => id === entryId);
   if (!entry) return <NotFoundScreen subject="entry" />;
@@ -51,10 +41,11 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
         pointsBudget={list.pointsBudget}
         onPress={() => setOpenOverlay('cost')}
       />
+      {/* Every change is already stored, so Save only navigates. */}
       <Button
         icon={isCompact ? undefined : 'check'}
         label={t('common.save')}
-        onPress={returnToList}
+        onPress={goBack}
         grow
       />
     </>
@@ -88,7 +79,11 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
             title={t('common.removedProfile')}
             message={t('unit.removed.message')}
           >
-            <Button variant="destructive" label={t('common.remove')} onPress={removeAndReturn} />
+            <Button
+              variant="destructive"
+              label={t('common.remove')}
+              onPress={() => goBackAndRun(() => removeEntry(entryId))}
+            />
           </MessagePanel>
         )}
       </ScreenScrollView>
@@ -101,7 +96,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
           evaluation={evaluation}
           entry={entry}
           onClose={() => setOpenOverlay(null)}
-          onShowList={returnToList}
+          onListEdit={goBackAndRun}
         />
       )}
     </Screen>

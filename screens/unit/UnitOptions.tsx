@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EntryProblems } from '@/components/unit/EntryProblems';
-import { OptionSection } from '@/components/unit/OptionSection';
+import { OptionSections } from '@/components/unit/OptionSections';
 import { ProfilePanel } from '@/components/unit/ProfilePanel';
 import { RoleCard } from '@/components/unit/RoleCard';
 import { useListEdits } from '@/hooks/useListEdits';
@@ -27,7 +27,6 @@ export function UnitOptions({
   const ruleset = useRuleset();
   const edits = useListEdits(listId);
   const { id: entryId, source } = entry;
-  const groups = getOptionGroups(profile, ruleset);
 
   function addOption(option: OptionReference): void {
     edits.addOption(entryId, option);
@@ -53,16 +52,13 @@ export function UnitOptions({
         onChangeQuantity={(quantity) => edits.setQuantity(entryId, quantity)}
         onChangeWarleader={(isWarleader) => edits.setWarleader(entryId, isWarleader)}
       />
-      {groups.map((group) => (
-        <OptionSection
-          key={group.key}
-          group={group}
-          entry={entry}
-          ruleset={ruleset}
-          onAdd={addOption}
-          onRemove={removeOptions}
-        />
-      ))}
+      <OptionSections
+        groups={getOptionGroups(profile, ruleset)}
+        entry={entry}
+        ruleset={ruleset}
+        onAdd={addOption}
+        onRemove={removeOptions}
+      />
     </>
   );
 }

@@ -13,17 +13,17 @@ const ILLUSTRATION_HEIGHT = 212;
 /** The ground at the bottom of the illustration lies behind the content that follows. */
 const GROUND_OVERLAP = 30;
 
-interface ListsHeroProps {
+interface ListsHeaderProps {
   edition: string;
   onBrowse: () => void;
   onOpenSettings: () => void;
 }
 
-export function ListsHero({ edition, onBrowse, onOpenSettings }: ListsHeroProps): ReactElement {
+export function ListsHeader({ edition, onBrowse, onOpenSettings }: ListsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   return (
-    <View style={styles.hero}>
+    <View style={styles.header}>
       <HeaderIllustration warband={null} height={ILLUSTRATION_HEIGHT} variant="full" />
       <View style={[layout.column, layout.tightRow]}>
         <AppText
@@ -52,5 +52,5 @@ export function ListsHero({ edition, onBrowse, onOpenSettings }: ListsHeroProps)
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: ILLUSTRATION_HEIGHT - GROUND_OVERLAP, paddingTop: spacing.xs },
+  header: { minHeight: ILLUSTRATION_HEIGHT - GROUND_OVERLAP, paddingTop: spacing.xs },
 });

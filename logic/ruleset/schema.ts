@@ -20,12 +20,17 @@ const statLineSchema = z.record(z.enum(STAT_KEYS), nonNegativeIntegerSchema);
 
 const namedRecordSchema = z.strictObject({ id: idSchema, name: localizedTextSchema });
 
-const ruleSchema = namedRecordSchema.extend({ text: localizedTextSchema });
+const textRecordSchema = namedRecordSchema.extend({ text: localizedTextSchema });
+
+const ruleSchema = textRecordSchema.extend({
+  /** The loss of a model whose profile has this rule does not count towards rout tests. */
+  lossIgnoredForRout: z.boolean().optional(),
+});
 
 /** A string cell, such as "4+", is the same in every language. */
-const tableRowSchema = z.array(z.union([z.string(), localizedTextSchema]));
+const tableRowSchema = z.array(z.string().or(localizedTextSchema));
 
-const coreRuleSchema = ruleSchema.extend({
+const coreRuleSchema = textRecordSchema.extend({
   table: z.strictObject({ header: tableRowSchema, rows: z.array(tableRowSchema) }).optional(),
 });
 
@@ -95,7 +100,7 @@ const equipmentSchema = namedRecordSchema.extend({
 });
 
 /** Skills and spells have the same shape. */
-const abilitySchema = ruleSchema.extend({ listId: idSchema, cost: nonNegativeIntegerSchema });
+const abilitySchema = textRecordSchema.extend({ listId: idSchema, cost: nonNegativeIntegerSchema });
 
 const mountSchema = namedRecordSchema.extend({
   cost: nonNegativeIntegerSchema,

@@ -13,9 +13,9 @@ interface TrackedSummaryProps {
 
 /** The only part of Play that subscribes to the whole session. */
 export function TrackedSummary({ listId, evaluation }: TrackedSummaryProps): ReactElement {
-  const { routThresholdPercent } = useRuleset().info;
+  const ruleset = useRuleset();
   const session = useGameSession(listId);
   const { setRound } = useGameActions(listId);
-  const summary = summarizeGame(evaluation, session, routThresholdPercent);
+  const summary = summarizeGame(evaluation, session, ruleset);
   return <GameSummaryPanel summary={summary} round={session.round} onChangeRound={setRound} />;
 }

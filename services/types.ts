@@ -62,6 +62,8 @@ export interface RenderedImage {
 export interface PickedFile {
   byteCount: number;
   readText(): Promise<string>;
+  /** Deletes the picker's copy; never throws. Absent when the original is read in place. */
+  deleteCopy?(): void;
 }
 
 export interface Clipboard {

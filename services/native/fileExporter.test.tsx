@@ -16,7 +16,7 @@ beforeEach(async () => {
   jest.mocked(printToFileAsync).mockImplementation(async () => {
     const printedFile = new File(Paths.cache, 'printed.pdf');
     printedFile.write('%PDF');
-    return { uri: printedFile.uri, numberOfPages: 1 };
+    return { uri: printedFile.uri, numberOfPages: 1, base64: btoa('%PDF') };
   });
 });
 
@@ -46,10 +46,25 @@ it('rejects a failed write', async () => {
   await expect(fileExporter.writeFile('a.png', 'image/png', '')).rejects.toThrow('No space left');
 });
 
-it('moves a printed PDF to its readable name', async () => {
+it('writes a printed PDF under its readable name', async () => {
   const file = await fileExporter.writePdf('Raiders.pdf', '<head></head>', 'a4');
 
   expect(file.uri).toBe('file:///mock/cache/exports/id-1/Raiders.pdf');
+  expect(await new File(file.uri).text()).toBe('%PDF');
+});
+
+it('deletes the file that expo-print wrote', async () => {
+  await fileExporter.writePdf('Raiders.pdf', '<head></head>', 'a4');
+
+  expect(new File(Paths.cache, 'printed.pdf').exists).toBe(false);
+});
+
+it('writes the PDF when the printed file is not accessible', async () => {
+  const result = { uri: 'file:///unscoped/printed.pdf', numberOfPages: 1, base64: btoa('%PDF') };
+  jest.mocked(printToFileAsync).mockResolvedValueOnce(result);
+
+  const file = await fileExporter.writePdf('Raiders.pdf', '<head></head>', 'a4');
+
   expect(await new File(file.uri).text()).toBe('%PDF');
 });
 
@@ -72,7 +87,12 @@ it('sets the margins once, in the way that the platform reads them', async () =>
       textZoom: 100,
     },
   });
-  expect(printToFileAsync).toHaveBeenLastCalledWith({ width: 595, height: 842, ...expected });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    width: 595,
+    height: 842,
+    base64: true,
+    ...expected,
+  });
 });
 
 it('rejects a failed print', async () => {

@@ -42,9 +42,17 @@ export const fileExporter: FileExporter = {
     return { uri: file.uri, mimeType };
   },
   async writePdf(fileName, html, paperSize) {
-    const { uri } = await printToFileAsync(buildPrintOptions(html, paperSize));
+    // In Expo Go on Android, the printed file is outside the directories that File may move from.
+    const { uri, base64 } = await printToFileAsync({
+      ...buildPrintOptions(html, paperSize),
+      base64: true,
+    });
+    if (!base64) throw new Error(`printToFileAsync returned no base64 content for ${uri}`);
     const file = new File(createOutputDirectory(), fileName);
-    await new File(uri).move(file);
+    file.write(base64, { encoding: 'base64' });
+    // `exists` is false for a file that File may not access.
+    const printedFile = new File(uri);
+    if (printedFile.exists) printedFile.delete();
     return { uri: file.uri, mimeType: 'application/pdf' };
   },
   async deleteFiles() {

@@ -7,11 +7,13 @@ import type { AppServices } from '@/services/types';
 
 import { getLocalFeedbackUrl } from './getLocalFeedbackUrl';
 
-/** The production services, with feedback sent to the endpoint on the machine that runs Metro. */
+/**
+ * The production services. Without EXPO_PUBLIC_FEEDBACK_URL, feedback goes to the endpoint on the
+ * machine that runs Metro. A development build needs that variable, because it has no `hostUri`.
+ */
 export async function createPhoneServices(): Promise<AppServices> {
+  const services = await createNativeServices(rulesetData);
+  if (services.feedbackClient) return services;
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  return {
-    ...(await createNativeServices(rulesetData)),
-    feedbackClient: createHttpFeedbackClient(getLocalFeedbackUrl(hostname)),
-  };
+  return { ...services, feedbackClient: createHttpFeedbackClient(getLocalFeedbackUrl(hostname)) };
 }

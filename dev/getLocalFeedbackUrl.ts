@@ -1,6 +1,6 @@
-const LOCAL_ENDPOINT_PORT = 8787;
+import { DEFAULT_PORT } from '@/backend/config';
 
 /** Returns the URL of the endpoint that `npm run dev` starts on `hostname`. */
 export function getLocalFeedbackUrl(hostname: string): string {
-  return `http://${hostname}:${LOCAL_ENDPOINT_PORT}/feedback`;
+  return `http://${hostname}:${DEFAULT_PORT}/feedback`;
 }

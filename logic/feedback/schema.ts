@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countCodePoints } from '../text/codePoints';
+import { removeControlCharacters } from '../text/controlCharacters';
 import {
   MAX_DIAGNOSTIC_LENGTH,
   MAX_EMAIL_ADDRESS_LENGTH,
@@ -22,10 +23,9 @@ export const FEEDBACK_FIELD_ERRORS = [
 
 const categorySchema = z.enum(FEEDBACK_CATEGORIES);
 
-/** Control characters other than line feed and tab are removed. */
 const messageTextSchema = z
   .string()
-  .overwrite((text) => text.replace(/[^\P{Cc}\n\t]/gu, ''))
+  .overwrite(removeControlCharacters)
   .trim()
   .refine((text) => countCodePoints(text) >= MIN_MESSAGE_LENGTH, 'messageTooShort')
   .refine((text) => countCodePoints(text) <= MAX_MESSAGE_LENGTH, 'messageTooLong');

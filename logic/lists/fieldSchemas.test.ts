@@ -26,9 +26,12 @@ describe.each([
   });
 });
 
-it.each(['', '   ', '\n\t', '\u00a0', '\u0000'])('rejects the blank list name %j', (name) => {
-  expect(getMessage(listNameSchema, name)).toBe('nameRequired');
-});
+it.each(['', '   ', '\n\t', '\u00a0', '\u0000', '\u200b', '\u200d \u2060', '\u3164'])(
+  'rejects the blank list name %j',
+  (name) => {
+    expect(getMessage(listNameSchema, name)).toBe('nameRequired');
+  },
+);
 
 it('accepts an empty model name', () => {
   expect(modelNameSchema.parse(' ')).toBe('');

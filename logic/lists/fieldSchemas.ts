@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { countCodePoints } from '../text/codePoints';
+import { removeControlCharacters } from '../text/controlCharacters';
 import {
   MAX_LIST_NAME_LENGTH,
   MAX_MODEL_NAME_LENGTH,
@@ -25,8 +26,11 @@ const singleLineSchema = z
   .overwrite((text) => text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' '))
   .trim();
 
+/** Excludes white space, zero-width characters and the blank Braille pattern. */
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 export const listNameSchema = singleLineSchema
-  .min(1, 'nameRequired')
+  .regex(VISIBLE_CHARACTER_PATTERN, 'nameRequired')
   .refine((name) => countCodePoints(name) <= MAX_LIST_NAME_LENGTH, 'nameTooLong');
 
 export const modelNameSchema = singleLineSchema.refine(
@@ -36,7 +40,7 @@ export const modelNameSchema = singleLineSchema.refine(
 
 export const notesSchema = z
   .string()
-  .overwrite((text) => text.replace(/[^\P{Cc}\n\t]/gu, ''))
+  .overwrite(removeControlCharacters)
   .trim()
   .refine((notes) => countCodePoints(notes) <= MAX_NOTES_LENGTH, 'notesTooLong');
 

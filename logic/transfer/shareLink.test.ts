@@ -69,6 +69,8 @@ describe('parseShareLink', () => {
     ['a capital first letter', link.replace('m', 'M')],
     ['an escaped ampersand', link.replace('&', '&amp;')],
     ['line breaks in the payload', `${link.slice(0, 76)}\r\n${link.slice(76)}`],
+    ['quoted lines', `> ${link.slice(0, 74)}\r\n> ${link.slice(74)}`],
+    ['twice-quoted lines', `> > ${link.slice(0, 72)}\n>> ${link.slice(72)}`],
     ['a truncated link before it', `${link.slice(0, 80)}\nSorry, again: ${link}`],
   ])('reads a link with %s', (_description, text) => {
     expect(parseShareLink(text)).toEqual({ success: true, data: parseShareLink(link).data });

@@ -14,6 +14,8 @@ const LINK_VERSION = 1;
  */
 const LINK_PATTERN = /musterhorn:\/\/import\/?\?list=([\w\s-]*)&(?:amp;)?v=(\d+)/i;
 const LINK_PREFIX_PATTERN = /musterhorn:\/\/import/i;
+/** The ">" markers that start a quoted line of an e-mail reply. */
+const QUOTE_PREFIX_PATTERN = /^[ \t]*>[ \t>]*/gm;
 
 /** A share link's query parameters. `v` is missing from a truncated link. */
 export type ShareLinkParams = { list: string; v?: string };
@@ -63,7 +65,7 @@ export function buildShareLink(list: WarbandList): string {
 
 /** Returns the parameters of the first complete link in `text`, or null if it has no link. */
 export function findShareLinkParams(text: string): ShareLinkParams | null {
-  const [, list, v] = LINK_PATTERN.exec(text) ?? [];
+  const [, list, v] = LINK_PATTERN.exec(text.replace(QUOTE_PREFIX_PATTERN, '')) ?? [];
   if (list !== undefined) return { list, v };
   return LINK_PREFIX_PATTERN.test(text) ? { list: '' } : null;
 }

@@ -27,10 +27,12 @@ export function useBackupPicker(): BackupPicker {
   const [result, setResult] = useState<BackupPicker['result']>(null);
 
   function buildPreview(backup: Backup): RestorePreview {
-    const items = planRestore(backup.lists, [...listStore.getState().lists.values()], {
+    const { lists, unreadableLists } = listStore.getState();
+    const items = planRestore(backup.lists, [...lists.values()], {
       ruleset,
       copySuffix: t('lists.copySuffix'),
       allCopySuffixes: LANGUAGES.map((lng) => t('lists.copySuffix', { lng })),
+      unreadableListIds: unreadableLists.map((list) => list.id),
       createId: services.createId,
     });
     return { backupCreatedAt: backup.createdAt, items };
@@ -39,7 +41,7 @@ export function useBackupPicker(): BackupPicker {
   async function pickBackup(): Promise<void> {
     setIsPicking(true);
     const backup = await services.pickFile().then(
-      (file) => file && readBackup(file.byteCount, file.readText),
+      (file) => file && readBackup(file.byteCount, file.readText).finally(file.deleteCopy),
       () => createFailure('fileUnreadable'),
     );
     setIsPicking(false);

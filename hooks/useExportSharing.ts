@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { buildFileName } from '@/logic/export/fileName';
 import { getPaperSize } from '@/logic/export/paper';
@@ -13,12 +13,7 @@ import type {
 } from '@/logic/export/types';
 
 import { useServices } from './useServices';
-
-/**
- * After the share sheet opens, further taps are ignored for this long. The sheet's promise cannot
- * end the lock: on Android it can resolve at once, and on iOS it may never settle.
- */
-const SHARE_LOCK_MS = 1000;
+import { useShareLock } from './useShareLock';
 
 interface ExportSharing {
   paperSize: PaperSize;
@@ -38,7 +33,7 @@ export function useExportSharing(
   const { clipboard, fileExporter, getDeviceLocale, playHaptic, shareSheet } = useServices();
   const [isCreatingPdf, setIsCreatingPdf] = useState(false);
   const [notice, setNotice] = useState<ExportNotice | null>(null);
-  const lockedFormatsRef = useRef(new Set<ExportFormat>());
+  const shareLock = useShareLock();
   const paperSize = getPaperSize(getDeviceLocale().regionCode);
 
   function getMessage(format: 'text' | 'link'): string {
@@ -50,36 +45,36 @@ export function useExportSharing(
     setNotice(failure);
   }
 
-  function watchShareSheet(format: ExportFormat, sheetResult: Promise<void>): void {
-    lockedFormatsRef.current.add(format);
-    setTimeout(() => lockedFormatsRef.current.delete(format), SHARE_LOCK_MS);
+  function handleShareResult(format: ExportFormat, sheetResult: Promise<void>): void {
+    shareLock.releaseAfterDelay(format);
     sheetResult.catch(() => reportFailure('shareFailed'));
   }
 
   async function sharePdf(): Promise<void> {
-    lockedFormatsRef.current.add('pdf');
     setIsCreatingPdf(true);
     const fileName = buildFileName(document.title, 'pdf');
     const html = renderHtml(document, { includeRules });
     const file = await fileExporter.writePdf(fileName, html, paperSize).catch(() => null);
     setIsCreatingPdf(false);
     if (file) {
-      watchShareSheet('pdf', shareSheet.shareFile(file));
+      handleShareResult('pdf', shareSheet.shareFile(file));
     } else {
-      lockedFormatsRef.current.delete('pdf');
+      shareLock.release('pdf');
       reportFailure('fileFailed');
     }
   }
 
   function share(format: ExportFormat): void {
-    if (lockedFormatsRef.current.has(format)) return;
+    if (!shareLock.acquire(format)) return;
     setNotice(null);
     if (format === 'text' || format === 'link') {
-      watchShareSheet(format, shareSheet.shareText(getMessage(format)));
+      handleShareResult(format, shareSheet.shareText(getMessage(format)));
     } else if (format === 'pdf') {
       void sharePdf();
     } else if (image.status === 'ready') {
-      watchShareSheet(format, shareSheet.shareFile(image.file));
+      handleShareResult(format, shareSheet.shareFile(image.file));
+    } else {
+      shareLock.release(format);
     }
   }
 

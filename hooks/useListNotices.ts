@@ -5,7 +5,9 @@ import { useAppContext } from '@/store/AppProvider';
 import { useSettings } from './useSettings';
 
 interface ListNotices {
+  /** Empty once the notice is dismissed. */
   unreadableListNames: string[];
+  dismissUnreadableNotice(): void;
   areRulesUpdated: boolean;
   dismissRulesUpdate(): void;
 }
@@ -14,9 +16,13 @@ export function useListNotices(): ListNotices {
   const { listStore, ruleset } = useAppContext();
   const { settings, updateSettings } = useSettings();
   const { dataVersion } = ruleset.info;
+  const { lastDataVersionSeen } = settings;
+  const unreadableLists = useStore(listStore, (state) => state.unreadableLists);
+  const isDismissed = useStore(listStore, (state) => state.isUnreadableNoticeDismissed);
   return {
-    unreadableListNames: useStore(listStore, (state) => state.unreadableListNames),
-    areRulesUpdated: settings.lastDataVersionSeen !== dataVersion,
+    unreadableListNames: isDismissed ? [] : unreadableLists.map((list) => list.name),
+    dismissUnreadableNotice: () => listStore.getState().dismissUnreadableNotice(),
+    areRulesUpdated: lastDataVersionSeen !== null && lastDataVersionSeen !== dataVersion,
     dismissRulesUpdate: () => void updateSettings({ lastDataVersionSeen: dataVersion }),
   };
 }

@@ -40,7 +40,21 @@ it('starts beside an unreadable list and names it', async () => {
   const context = await launchApp([buildValidList()]);
   await context.services.sqlConnection.execAsync(`UPDATE entries SET skill_ids = '['`);
 
-  expect((await restartApp(context)).listStore.getState().unreadableListNames).toEqual(['Raiders']);
+  expect((await restartApp(context)).listStore.getState().unreadableLists).toEqual([
+    { id: 'raiders', name: 'Raiders' },
+  ]);
+});
+
+it('leaves the stored settings unchanged when reading them fails at launch', async () => {
+  const services = createTestServices();
+  const storedJson = '{"language":"fr","lastDataVersionSeen":0}';
+  await services.keyValueStorage.setItem('settings', storedJson);
+  jest.spyOn(services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
+
+  await createAppContext(services);
+  await waitForWrites();
+
+  expect(await services.keyValueStorage.getItem('settings')).toBe(storedJson);
 });
 
 it('rejects a database with a newer schema', async () => {
@@ -107,7 +121,7 @@ describe('a data update', () => {
     context = await restartApp(await launchApp(lists), nextRulesetData);
   });
 
-  function evaluate(listId: string) {
+  function evaluateStoredList(listId: string) {
     return evaluateList(getList(context, listId), context.ruleset, 'en');
   }
 
@@ -128,17 +142,19 @@ describe('a data update', () => {
   });
 
   it('keeps a removed skill on its entry, flagged', () => {
-    expect(evaluate('raiders').issues).toMatchObject([
+    expect(evaluateStoredList('raiders').issues).toMatchObject([
       { entryId: 'spearman', params: { reason: 'unknown', option: { id: 'drilled' } } },
     ]);
   });
 
   it('keeps the entry of a removed profile under its last known name', () => {
-    expect(evaluate('scouts').entries).toMatchObject([{ name: { en: 'Scout' }, cost: 0 }]);
+    expect(evaluateStoredList('scouts').entries).toMatchObject([
+      { name: { en: 'Scout' }, cost: 0 },
+    ]);
   });
 
   it('keeps the list of a removed warband, invalid', () => {
-    expect(evaluate('mob')).toMatchObject({ warband: null, status: 'invalid' });
+    expect(evaluateStoredList('mob')).toMatchObject({ warband: null, status: 'invalid' });
   });
 
   it('loses no entry or option when the lists are acknowledged and stored', async () => {

@@ -41,8 +41,8 @@ export async function createAppContext(services: AppServices): Promise<AppContex
     createFeedbackStore(database, services),
   ]);
 
-  const { settings, updateSettings } = settingsStore.getState();
-  if (settings.lastDataVersionSeen === null) {
+  const { settings, hasReadFailed, updateSettings } = settingsStore.getState();
+  if (!hasReadFailed && settings.lastDataVersionSeen === null) {
     void updateSettings({ lastDataVersionSeen: ruleset.info.dataVersion });
   }
 

@@ -2,6 +2,7 @@ import { setImmediate as waitForWrites } from 'node:timers/promises';
 
 import * as fc from 'fast-check';
 
+import { getDataUpdate } from '@/logic/lists/dataUpdate';
 import { setQuantity } from '@/logic/lists/entryEdits';
 import type { WarbandList } from '@/logic/lists/types';
 import { createListRepository } from '@/services/database/listRepository';
@@ -209,6 +210,14 @@ describe('a list from an earlier data version', () => {
     expect(await loadLists()).toMatchObject([
       { name: 'Renamed', dataVersion: 0, totalPoints: 180 },
     ]);
+  });
+
+  it('reports no data update for a budget change, if the update changed nothing', async () => {
+    const { actions, getLists } = await createHarness([buildValidList({ dataVersion: 0 })]);
+
+    actions.editList('raiders', (list) => ({ ...list, pointsBudget: 100 }));
+
+    expect(getDataUpdate(getLists()[0], fixtureRuleset)).toBeNull();
   });
 
   it('is re-evaluated on acknowledgement, with the same updatedAt', async () => {

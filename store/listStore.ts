@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { recordEvaluation } from '@/logic/lists/dataUpdate';
+import { getDataUpdate, recordEvaluation } from '@/logic/lists/dataUpdate';
 import {
   EMPTY_HISTORY,
   mapVersions,
@@ -13,7 +13,7 @@ import {
 import { createList, duplicateList, type NewListFields } from '@/logic/lists/listLifecycle';
 import type { WarbandList } from '@/logic/lists/types';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
-import type { ListRepository } from '@/services/database/listRepository';
+import type { ListRepository, UnreadableList } from '@/services/database/listRepository';
 import type { AppServices } from '@/services/types';
 
 import type { SaveStore } from './saveStore';
@@ -25,7 +25,10 @@ export interface ListState {
   lists: ReadonlyMap<string, WarbandList>;
   /** Keyed by list id; not stored. */
   histories: ReadonlyMap<string, EditHistory>;
-  unreadableListNames: string[];
+  unreadableLists: UnreadableList[];
+  /** Not stored, so the notice returns at the next launch. */
+  isUnreadableNoticeDismissed: boolean;
+  dismissUnreadableNotice(): void;
   /** Returns the id of the new list. */
   createList(fields: NewListFields): string;
   duplicateList(listId: string, copySuffix: string): void;
@@ -75,7 +78,10 @@ export async function createListStore(
     return {
       lists: new Map(storedLists.lists.map((list) => [list.id, list])),
       histories: new Map(),
-      unreadableListNames: storedLists.unreadableListNames,
+      unreadableLists: storedLists.unreadableLists,
+      isUnreadableNoticeDismissed: false,
+
+      dismissUnreadableNotice: () => set({ isUnreadableNoticeDismissed: true }),
 
       createList(fields) {
         const list = recordEvaluation(createList(fields, createId(), getCurrentTime()), ruleset);
@@ -93,9 +99,9 @@ export async function createListStore(
           const editedList = applyEdit(step.list);
           if (editedList === step.list) return step;
           const list = { ...editedList, updatedAt: getCurrentTime() };
-          // A list not opened since a data update keeps its old evaluation for the notice.
-          const isUpToDate = list.dataVersion === ruleset.info.dataVersion;
-          return recordEdit(step, isUpToDate ? recordEvaluation(list, ruleset) : list);
+          // A list that a data update changed keeps its old evaluation until the notice is shown.
+          const hasPendingNotice = getDataUpdate(step.list, ruleset) !== null;
+          return recordEdit(step, hasPendingNotice ? list : recordEvaluation(list, ruleset));
         });
       },
 

@@ -50,3 +50,13 @@ it('stores a failed change on retry', async () => {
 
   expect((await loadSettings()).language).toBe('fr');
 });
+
+it('keeps the other stored fields when a change follows a failed read', async () => {
+  await storage.setItem('settings', '{"language":"fr"}');
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
+  const store = await createSettingsStore(storage, createSaveStore());
+
+  await store.getState().updateSettings({ listSortOrder: 'name' });
+
+  expect(await loadSettings()).toMatchObject({ language: 'fr', listSortOrder: 'name' });
+});

@@ -9,15 +9,18 @@ const STORAGE_KEY = 'settings';
 
 export interface SettingsState {
   settings: Settings;
+  /** True when the read at launch failed, so `settings` started from the defaults. */
+  hasReadFailed: boolean;
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-/** Unreadable settings must not keep the player from the lists, so they yield the defaults. */
-async function loadSettings(storage: KeyValueStorage): Promise<Settings> {
+/** Malformed settings yield the defaults. Rejects when `storage` fails. */
+async function readSettings(storage: KeyValueStorage): Promise<Settings> {
+  const json = await storage.getItem(STORAGE_KEY);
   try {
-    return settingsSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}'));
+    return settingsSchema.parse(JSON.parse(json ?? '{}'));
   } catch {
     return settingsSchema.parse({});
   }
@@ -27,14 +30,23 @@ export async function createSettingsStore(
   storage: KeyValueStorage,
   saveStore: SaveStore,
 ): Promise<SettingsStore> {
-  const settings = await loadSettings(storage);
+  // A failed read must not keep the player from the lists.
+  const launchSettings = await readSettings(storage).catch(() => null);
+  const changesSinceLaunch: Partial<Settings> = {};
+
+  /** Repeats a failed launch read, so that the defaults never replace stored values. */
+  async function writeSettings(): Promise<void> {
+    const baseSettings = launchSettings ?? (await readSettings(storage));
+    await storage.setItem(STORAGE_KEY, JSON.stringify({ ...baseSettings, ...changesSinceLaunch }));
+  }
+
   return createStore<SettingsState>()((set, get) => ({
-    settings,
+    settings: launchSettings ?? settingsSchema.parse({}),
+    hasReadFailed: launchSettings === null,
     updateSettings(changes) {
+      Object.assign(changesSinceLaunch, changes);
       set({ settings: { ...get().settings, ...changes } });
-      return saveStore
-        .getState()
-        .runWrite(STORAGE_KEY, () => storage.setItem(STORAGE_KEY, JSON.stringify(get().settings)));
+      return saveStore.getState().runWrite(STORAGE_KEY, writeSettings);
     },
   }));
 }

@@ -18,6 +18,7 @@ function buildPlan(
     ruleset: fixtureRuleset,
     copySuffix,
     allCopySuffixes: ['(copy)', '(copie)'],
+    unreadableListIds: ['unreadable'],
     createId: randomUUID,
   });
 }
@@ -41,6 +42,22 @@ it('adds a new list with its id, notes and timestamps', () => {
       },
     },
   ]);
+});
+
+describe('a list with the id of an unreadable list', () => {
+  const backupLists = [buildValidList({ id: 'unreadable' })];
+
+  it('is added under its own name with a new id', () => {
+    expect(buildPlan(backupLists, [])).toMatchObject([
+      { action: 'add', list: { id: expect.not.stringMatching('unreadable'), name: 'Raiders' } },
+    ]);
+  });
+
+  it('is skipped by a second restore', () => {
+    const storedLists = getListsToStore(buildPlan(backupLists, []));
+
+    expect(getActions(buildPlan(backupLists, storedLists))).toEqual(['skip']);
+  });
 });
 
 it('skips a list that differs from a stored one only in ids and timestamps', () => {

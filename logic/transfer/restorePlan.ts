@@ -18,6 +18,8 @@ interface RestoreOptions {
   copySuffix: string;
   /** The suffix in every language, since an earlier restore may have run in another one. */
   allCopySuffixes: string[];
+  /** The ids of the stored lists that are malformed, which a restore must not overwrite. */
+  unreadableListIds?: string[];
   createId: () => string;
 }
 
@@ -25,7 +27,7 @@ interface RestoreOptions {
 export function planRestore(
   backupLists: BackupList[],
   storedLists: WarbandList[],
-  { ruleset, copySuffix, allCopySuffixes, createId }: RestoreOptions,
+  { ruleset, copySuffix, allCopySuffixes, unreadableListIds = [], createId }: RestoreOptions,
 ): RestoreItem[] {
   // Only stored lists count as duplicates, so equal lists within one backup are all restored.
   const storedKeys = new Set(storedLists.map((list) => getContentKey(list, list.notes)));
@@ -47,8 +49,17 @@ export function planRestore(
     if (action === 'add') usedIds.add(backupList.id);
     const { id, name, notes, createdAt, updatedAt } = backupList;
     const list = createImportedList(backupList, ruleset, createId, createdAt);
-    const identity = action === 'copy' ? { name: buildCopyName(name, copySuffix) } : { id };
-    return { action, list: { ...list, ...identity, notes, updatedAt } };
+    const needsNewId = action === 'copy' || unreadableListIds.includes(id);
+    return {
+      action,
+      list: {
+        ...list,
+        id: needsNewId ? list.id : id,
+        name: action === 'copy' ? buildCopyName(name, copySuffix) : name,
+        notes,
+        updatedAt,
+      },
+    };
   });
 }
 

@@ -6,7 +6,8 @@ import { useListNotices } from '@/hooks/useListNotices';
 
 export function ListsNotices(): ReactElement {
   const { t } = useTranslation();
-  const { unreadableListNames, areRulesUpdated, dismissRulesUpdate } = useListNotices();
+  const { unreadableListNames, dismissUnreadableNotice, areRulesUpdated, dismissRulesUpdate } =
+    useListNotices();
   return (
     <>
       {areRulesUpdated && (
@@ -23,6 +24,7 @@ export function ListsNotices(): ReactElement {
             count: unreadableListNames.length,
             names: unreadableListNames.join(', '),
           })}
+          action={{ label: t('common.ok'), onPress: dismissUnreadableNotice }}
         />
       )}
     </>

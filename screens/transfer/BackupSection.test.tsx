@@ -21,10 +21,18 @@ it('writes every list into the backup', async () => {
   expect(lists.map((list) => list.name)).toEqual(['Raiders', 'Reserves']);
 });
 
-it('shares one dated JSON file, even on a double tap', async () => {
+it('opens one share sheet on a double tap', async () => {
   const app = await renderSettings();
 
   await press(/Back up lists/);
+  await press(/Back up lists/);
+
+  expect(app.services.shareSheet.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it('shares a dated JSON file', async () => {
+  const app = await renderSettings();
+
   await press(/Back up lists/);
 
   expect(jest.mocked(app.services.shareSheet.shareFile).mock.calls).toEqual([
@@ -32,13 +40,15 @@ it('shares one dated JSON file, even on a double tap', async () => {
   ]);
 });
 
-it('shows the date of the last backup after a restart', async () => {
+it('shows the date of the last backup file after a restart', async () => {
   const app = await renderSettings();
   await press(/Back up lists/);
 
   await app.restart({ url: '/settings' });
 
-  expect(screen.getByText('Last backup: June 1, 2026')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Backup file last created on June 1, 2026. Check that it was saved.'),
+  ).toBeOnTheScreen();
 });
 
 it('allows another backup when the share sheet never settles', async () => {
@@ -70,7 +80,7 @@ it('records no backup when the share sheet fails', async () => {
 
   await press(/Back up lists/);
 
-  expect(screen.getByText('Could not open the share sheet')).toBeOnTheScreen();
+  expect(screen.getByText(/^Could not open the share sheet/)).toBeOnTheScreen();
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 

@@ -18,7 +18,8 @@ import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 export function BackupSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useScreenNavigation();
-  const { hasLists, lastBackupAt, isWriting, error, shareBackup } = useBackup();
+  const { hasLists, unreadableListNames, lastBackupAt, isWriting, error, shareBackup } =
+    useBackup();
   const lastBackup = lastBackupAt
     ? t('transfer.backup.lastBackup', { date: new Date(lastBackupAt) })
     : t('transfer.backup.never');
@@ -44,11 +45,19 @@ export function BackupSection(): ReactElement {
           onPress={() => navigation.push('/restore')}
         />
       </Card>
-      {error && (
+      {error === 'tooLarge' && (
+        <Notice tone="error" message={t('transfer.backup.tooLarge', TRANSFER_LIMITS)} />
+      )}
+      {error && error !== 'tooLarge' && (
+        <Notice tone="error" message={t(`export.notices.${error}`)} action={retryAction} />
+      )}
+      {unreadableListNames.length > 0 && (
         <Notice
-          tone="error"
-          message={t(`transfer.backup.errors.${error}`, TRANSFER_LIMITS)}
-          action={error === 'tooLarge' ? undefined : retryAction}
+          tone="warning"
+          message={t('transfer.backup.unreadable', {
+            count: unreadableListNames.length,
+            names: unreadableListNames.join(', '),
+          })}
         />
       )}
       <AppText variant="secondary" color="textMutedOnBackground">

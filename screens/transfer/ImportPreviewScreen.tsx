@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EntrySummary } from '@/components/editor/EntrySummary';
 import { useWarbandName } from '@/components/lists/useWarbandName';
 import { ConfirmButton } from '@/components/transfer/ConfirmButton';
-import { IssueDigest } from '@/components/transfer/IssueDigest';
+import { IssueSummary } from '@/components/transfer/IssueSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
@@ -73,7 +73,7 @@ export function ImportPreviewScreen({ content }: { content: ListContent }): Reac
               <Notice tone="info" message={t('transfer.import.newerRules')} />
             )}
             {hasStoredEqual && <Notice tone="info" message={t('transfer.import.alreadyStored')} />}
-            {issues.length > 0 && <IssueDigest evaluation={evaluation} />}
+            {issues.length > 0 && <IssueSummary evaluation={evaluation} />}
             <SectionHeader title={t('common.models', { count: modelCount })} detail={warbandName} />
             {entries.length === 0 && (
               <AppText color="textMutedOnBackground">{t('transfer.import.noEntries')}</AppText>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { describeTransferError } from '@/components/transfer/describeTransferError';
-import { FactList } from '@/components/transfer/FactList';
+import { HintList } from '@/components/transfer/HintList';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { FormScrollView } from '@/components/ui/ScreenScrollView';
@@ -79,11 +79,11 @@ export function PasteLinkScreen(): ReactElement {
           autoCorrect={false}
         />
         <SectionHeader title={t('transfer.import.help')} />
-        <FactList
-          facts={[
-            { icon: 'link', text: t('transfer.import.facts.link') },
-            { icon: 'qr-code-scanner', text: t('transfer.import.facts.scan') },
-            { icon: 'cloud-off', text: t('transfer.import.facts.offline') },
+        <HintList
+          hints={[
+            { icon: 'link', text: t('transfer.import.hints.link') },
+            { icon: 'qr-code-scanner', text: t('transfer.import.hints.scan') },
+            { icon: 'cloud-off', text: t('transfer.import.hints.offline') },
           ]}
         />
       </FormScrollView>

@@ -17,6 +17,18 @@ async function chooseFile(app: RenderedApp, text: string, byteCount = text.lengt
   await press(/^Choose (another )?file$/);
 }
 
+it.each([
+  ['is read', backupText.length],
+  ['is too large to read', Number.MAX_SAFE_INTEGER],
+])('deletes the cached copy of a file that %s', async (_, byteCount) => {
+  const file = { byteCount, readText: async () => backupText, deleteCopy: jest.fn() };
+  await renderApp({ url: '/restore', services: { pickFile: async () => file } });
+
+  await press('Choose file');
+
+  expect(file.deleteCopy).toHaveBeenCalledTimes(1);
+});
+
 describe('the preview', () => {
   it('shows the lists, revalidated, and stores nothing', async () => {
     const app = await renderApp({ url: '/restore' });

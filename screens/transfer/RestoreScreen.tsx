@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FactList } from '@/components/transfer/FactList';
+import { HintList } from '@/components/transfer/HintList';
 import { TransferErrorPanel } from '@/components/transfer/TransferErrorPanel';
 import { Button } from '@/components/ui/Button';
 import { MessagePanel } from '@/components/ui/MessagePanel';
@@ -46,11 +46,11 @@ export function RestoreScreen(): ReactElement {
               title={t('transfer.restore.intro.title')}
               message={t('transfer.restore.intro.message')}
             />
-            <FactList
-              facts={[
-                { icon: 'visibility', text: t('transfer.restore.facts.preview') },
-                { icon: 'done-all', text: t('transfer.restore.facts.skip') },
-                { icon: 'shield', text: t('transfer.restore.facts.copy') },
+            <HintList
+              hints={[
+                { icon: 'visibility', text: t('transfer.restore.hints.preview') },
+                { icon: 'done-all', text: t('transfer.restore.hints.skip') },
+                { icon: 'shield', text: t('transfer.restore.hints.copy') },
               ]}
             />
           </>

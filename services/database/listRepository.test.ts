@@ -26,7 +26,7 @@ function readRows(tableName: string) {
 }
 
 it('loads nothing from a new database', async () => {
-  expect(await repository.loadLists()).toEqual({ lists: [], unreadableListNames: [] });
+  expect(await repository.loadLists()).toEqual({ lists: [], unreadableLists: [] });
 });
 
 it('replaces every field and entry of the stored list with those of any list', async () => {
@@ -113,7 +113,7 @@ it.each([
 
   expect(await repository.loadLists()).toEqual({
     lists: [buildValidList()],
-    unreadableListNames: ['Damaged'],
+    unreadableLists: [{ id: 'bad', name: 'Damaged' }],
   });
 });
 

@@ -3,10 +3,15 @@ import type { WarbandList } from '@/logic/lists/types';
 
 import type { Database } from './openDatabase';
 
+export interface UnreadableList {
+  id: string;
+  name: string;
+}
+
 export interface StoredLists {
   lists: WarbandList[];
-  /** The names of the lists whose rows are malformed. Those rows are left untouched. */
-  unreadableListNames: string[];
+  /** The lists whose rows are malformed. Those rows are left untouched. */
+  unreadableLists: UnreadableList[];
 }
 
 export interface ListRepository {
@@ -30,7 +35,7 @@ function selectJsonColumn(column: string): string {
 // number of entries. `listSchema` rejects the NULL of a malformed column. NULL is a valid mount_id,
 // so that column is cast instead.
 const SELECT_LISTS = `
-  SELECT CAST(name AS TEXT) AS name, json_object(
+  SELECT CAST(id AS TEXT) AS id, CAST(name AS TEXT) AS name, json_object(
     'id', ${selectColumn('id')},
     'name', ${selectColumn('name')},
     'notes', ${selectColumn('notes')},
@@ -87,11 +92,13 @@ const INSERT_ENTRIES = `
 export function createListRepository(database: Database): ListRepository {
   return {
     async loadLists() {
-      const storedLists: StoredLists = { lists: [], unreadableListNames: [] };
-      for (const row of await database.read<{ name: string; json: string }>(SELECT_LISTS)) {
+      const storedLists: StoredLists = { lists: [], unreadableLists: [] };
+      for (const row of await database.read<{ id: string; name: string; json: string }>(
+        SELECT_LISTS,
+      )) {
         const result = listSchema.safeParse(JSON.parse(row.json));
         if (result.success) storedLists.lists.push(result.data);
-        else storedLists.unreadableListNames.push(row.name);
+        else storedLists.unreadableLists.push({ id: row.id, name: row.name });
       }
       return storedLists;
     },

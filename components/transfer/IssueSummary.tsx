@@ -14,7 +14,7 @@ import type { ListEvaluation } from '@/logic/lists/types';
 /** Keeps the entries within reach. Validation details shows every issue once the list is added. */
 const MAX_VISIBLE_ISSUE_COUNT = 5;
 
-export function IssueDigest({
+export function IssueSummary({
   evaluation: { issues, entries },
 }: {
   evaluation: ListEvaluation;

@@ -6,15 +6,15 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
 
-interface FactListProps {
-  facts: { icon: IconName; text: string }[];
+interface HintListProps {
+  hints: { icon: IconName; text: string }[];
 }
 
 /** Short explanations on the dark background, each with an icon. */
-export function FactList({ facts }: FactListProps): ReactElement {
+export function HintList({ hints }: HintListProps): ReactElement {
   return (
     <View style={styles.list}>
-      {facts.map(({ icon, text }) => (
+      {hints.map(({ icon, text }) => (
         <View key={icon} style={layout.row}>
           <Icon name={icon} color="accent" />
           <AppText variant="secondary" color="textMutedOnBackground" style={layout.fill}>

@@ -8,7 +8,7 @@ export function formatCost(cost: number, t: TFunction): string {
 }
 
 export function formatModelRange({ minModels, maxModels }: Warband, t: TFunction): string {
-  return t('browse.modelRange', { min: minModels, max: maxModels });
+  return t('listForm.modelRange', { min: minModels, max: maxModels });
 }
 
 export function formatLimit(

@@ -34,7 +34,7 @@ defineScreenshots('browse a warband', async ({ page, t, capture }) => {
 });
 
 defineScreenshots('browse the core rules', async ({ page, capture }) => {
-  await openApp(page, '/browse/core-rules');
+  await openApp(page, '/core-rules');
   await capture('browse-core-rules');
 
   await page.getByRole('button', { expanded: false }).nth(1).tap();

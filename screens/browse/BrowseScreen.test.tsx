@@ -39,10 +39,20 @@ describe('core rules', () => {
   });
 
   it('show the not-found state at their route when the ruleset has none', async () => {
-    await renderApp({ url: '/browse/core-rules', services: servicesWithoutCoreRules });
+    await renderApp({ url: '/core-rules', services: servicesWithoutCoreRules });
 
     expect(screen.getByText('Nothing here')).toBeOnTheScreen();
   });
+});
+
+it('opens a warband whose id is "core-rules"', async () => {
+  const warbands = [{ ...fixtureRulesetData.warbands[1], id: 'core-rules' }];
+  const rulesetData = { ...fixtureRulesetData, warbands };
+  await renderApp({ url: '/browse', services: { rulesetData } });
+
+  await press('Horde');
+
+  expect(screen.getByText('1 to 250 models')).toBeOnTheScreen();
 });
 
 describe('search', () => {

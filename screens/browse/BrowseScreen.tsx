@@ -47,7 +47,7 @@ export function BrowseScreen(): ReactElement {
     return (
       <CoreRulesCard
         edition={ruleset.info.edition}
-        onPress={() => navigation.push('/browse/core-rules')}
+        onPress={() => navigation.push('/core-rules')}
       />
     );
   }

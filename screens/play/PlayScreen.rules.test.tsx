@@ -38,6 +38,17 @@ describe('cards', () => {
     expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
+  it.each([
+    ['Unknown item', { equipmentIds: ['removed'] }],
+    ['Unknown skill', { skillIds: ['removed'] }],
+    ['Unknown spell', { spellIds: ['removed'] }],
+    ['Unknown mount', { mountId: 'removed' }],
+  ])('shows "%s" for an option that was removed', async (expectedLabel, options) => {
+    await renderPlay(buildList({ entries: [buildEntry('captain', options)] }));
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('shows the status of a list whose warband was removed', async () => {
     await renderPlay(buildValidList({ warbandId: 'removed' }));
 

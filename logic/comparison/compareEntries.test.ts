@@ -5,12 +5,15 @@ import { evaluateEntry } from '../lists/evaluateEntry';
 import type { ListEntry } from '../lists/types';
 import { compareEntries, getExtraOptions } from './compareEntries';
 
-function evaluate(entry: ListEntry) {
+function evaluateFixtureEntry(entry: ListEntry) {
   return evaluateEntry(entry, fixtureRuleset);
 }
 
 function compare(firstEntries: ListEntry[], secondEntries: ListEntry[]) {
-  return compareEntries(firstEntries.map(evaluate), secondEntries.map(evaluate));
+  return compareEntries(
+    firstEntries.map(evaluateFixtureEntry),
+    secondEntries.map(evaluateFixtureEntry),
+  );
 }
 
 it('ignores ids, the order of entries and the order of options', () => {
@@ -67,5 +70,7 @@ it('returns the options that only the first entry has', () => {
   const entry = buildEntry('champion', { equipmentIds: ['sword', 'helmet'] });
   const otherEntry = buildEntry('champion', { equipmentIds: ['sword', 'shield'] });
 
-  expect(getExtraOptions(evaluate(entry), evaluate(otherEntry))).toMatchObject([{ id: 'helmet' }]);
+  expect(
+    getExtraOptions(evaluateFixtureEntry(entry), evaluateFixtureEntry(otherEntry)),
+  ).toMatchObject([{ id: 'helmet' }]);
 });

@@ -2,6 +2,7 @@ import { getGameIconPath } from '@/assets/getGameIconPath';
 import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 
 import { getRuleTexts } from '../lists/entryRules';
+import { getOptionName } from '../lists/optionName';
 import type { EvaluatedEntry, OptionKind } from '../lists/types';
 import { STAT_KEYS } from '../ruleset/constants';
 import { localizeText } from '../ruleset/localization';
@@ -17,9 +18,7 @@ function getOptionNames(entry: EvaluatedEntry, kind: OptionKind, context: Export
   const { language, translate } = context;
   return entry.options
     .filter((option) => option.kind === kind)
-    .map(({ name }) =>
-      name ? localizeText(name, language) : translate(`common.unknownOptions.${kind}`),
-    );
+    .map((option) => getOptionName(option, translate, (text) => localizeText(text, language)));
 }
 
 /** Returns a label such as "Skill: Duellist, Iron Will", or '' when `names` is empty. */

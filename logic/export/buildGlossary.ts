@@ -1,5 +1,6 @@
-import { getEntryRuleTexts, getRuleTexts, type RuleText } from '../lists/entryRules';
+import type { RuleText } from '../lists/entryRules';
 import type { ListEvaluation } from '../lists/types';
+import { getListRuleItems } from '../reference/listRuleItems';
 import { localizeText } from '../ruleset/localization';
 import type { ExportContext, GlossarySection } from './types';
 
@@ -10,20 +11,14 @@ export function buildGlossary(
   evaluation: ListEvaluation,
   { ruleset, language, translate }: ExportContext,
 ): GlossarySection[] {
-  const ruleTexts = [
-    ...getRuleTexts(evaluation.warband?.ruleIds ?? [], ruleset),
-    ...evaluation.entries.flatMap((entry) => [
-      ...getEntryRuleTexts(entry, ruleset),
-      ...getRuleTexts(entry.mount?.ruleIds ?? [], ruleset),
-    ]),
-  ];
+  const items = getListRuleItems(evaluation, ruleset);
   const collator = new Intl.Collator(language);
   const sections = SECTION_ORDER.map((kind) => {
-    const ruleTextsOfKind = ruleTexts.filter((ruleText) => ruleText.kind === kind);
-    const ruleTextsById = new Map(ruleTextsOfKind.map((ruleText) => [ruleText.id, ruleText]));
-    const terms = [...ruleTextsById.values()].map(({ id, name, text }) => {
-      return { id, name: localizeText(name, language), text: localizeText(text, language) };
-    });
+    const terms = items
+      .filter((item) => item.kind === kind)
+      .map(({ id, name, text }) => {
+        return { id, name: localizeText(name, language), text: localizeText(text, language) };
+      });
     const titleKey =
       kind === 'rule' ? 'export.document.specialRules' : (`common.optionGroups.${kind}` as const);
     terms.sort((left, right) => collator.compare(left.name, right.name));

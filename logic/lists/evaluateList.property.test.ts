@@ -11,7 +11,7 @@ import { getErrors, getIssueKey } from './issues';
 import { removeOption } from './optionEdits';
 import type { WarbandList } from './types';
 
-function evaluate(list: WarbandList, language: Language = 'en') {
+function evaluateFixtureList(list: WarbandList, language: Language = 'en') {
   return evaluateList(list, fixtureRuleset, language);
 }
 
@@ -21,7 +21,7 @@ function assertForAllLists(checkList: (list: WarbandList) => void) {
 
 it('has cost lines that add up to the total', () => {
   assertForAllLists((list) => {
-    const { entries, totalPoints } = evaluate(list);
+    const { entries, totalPoints } = evaluateFixtureList(list);
 
     expect(sumBy(entries.flatMap(getCostLines), (line) => line.cost)).toBe(totalPoints);
   });
@@ -29,12 +29,14 @@ it('has cost lines that add up to the total', () => {
 
 it('saves exactly the cost of a line when its option is removed', () => {
   assertForAllLists((list) => {
-    const { entries, totalPoints } = evaluate(list);
+    const { entries, totalPoints } = evaluateFixtureList(list);
 
     for (const entry of entries) {
       for (const { option, cost } of getCostLines(entry)) {
         if (!option) continue;
-        expect(evaluate(removeOption(list, entry.id, option)).totalPoints).toBe(totalPoints - cost);
+        expect(evaluateFixtureList(removeOption(list, entry.id, option)).totalPoints).toBe(
+          totalPoints - cost,
+        );
       }
     }
   });
@@ -42,10 +44,10 @@ it('saves exactly the cost of a line when its option is removed', () => {
 
 it('doubles the points and the models when every quantity doubles', () => {
   assertForAllLists((list) => {
-    const { totalPoints, modelCount } = evaluate(list);
+    const { totalPoints, modelCount } = evaluateFixtureList(list);
     const entries = list.entries.map((entry) => ({ ...entry, quantity: entry.quantity * 2 }));
 
-    expect(evaluate({ ...list, entries })).toMatchObject({
+    expect(evaluateFixtureList({ ...list, entries })).toMatchObject({
       totalPoints: totalPoints * 2,
       modelCount: modelCount * 2,
     });
@@ -54,7 +56,7 @@ it('doubles the points and the models when every quantity doubles', () => {
 
 it('gives the same totals and issues whatever the order of the entries', () => {
   function summarizeList(list: WarbandList) {
-    const { totalPoints, modelCount, issues } = evaluate(list);
+    const { totalPoints, modelCount, issues } = evaluateFixtureList(list);
     return { totalPoints, modelCount, issueKeys: issues.map(getIssueKey).sort() };
   }
 
@@ -67,8 +69,8 @@ it('gives the same totals and issues whatever the order of the entries', () => {
 
 it.each(['fr', 'es'] as const)('gives the same costs and errors in %s as in en', (language) => {
   assertForAllLists((list) => {
-    const expected = evaluate(list, 'en');
-    const { entries, issues } = evaluate(list, language);
+    const expected = evaluateFixtureList(list, 'en');
+    const { entries, issues } = evaluateFixtureList(list, language);
 
     expect(entries).toEqual(expected.entries);
     expect(getErrors(issues)).toEqual(getErrors(expected.issues));
@@ -77,7 +79,7 @@ it.each(['fr', 'es'] as const)('gives the same costs and errors in %s as in en',
 
 it('is invalid exactly when it has an error', () => {
   assertForAllLists((list) => {
-    const { status, issues } = evaluate(list);
+    const { status, issues } = evaluateFixtureList(list);
 
     expect(status === 'invalid').toBe(issues.some(({ severity }) => severity === 'error'));
   });
@@ -85,7 +87,7 @@ it('is invalid exactly when it has an error', () => {
 
 it('accepts only lists within the budget and the model limits, with one warleader', () => {
   assertForAllLists((list) => {
-    const { status, totalPoints, modelCount, warband } = evaluate(list);
+    const { status, totalPoints, modelCount, warband } = evaluateFixtureList(list);
     if (status === 'invalid') return;
 
     expect(totalPoints).toBeLessThanOrEqual(list.pointsBudget);
@@ -97,7 +99,7 @@ it('accepts only lists within the budget and the model limits, with one warleade
 
 it('gives each issue its own key', () => {
   assertForAllLists((list) => {
-    const issueKeys = evaluate(list, 'es').issues.map(getIssueKey);
+    const issueKeys = evaluateFixtureList(list, 'es').issues.map(getIssueKey);
 
     expect(new Set(issueKeys).size).toBe(issueKeys.length);
   });
@@ -107,6 +109,7 @@ it('links issues only to entries of the list', () => {
   assertForAllLists((list) => {
     const linkTargets = [null, ...list.entries.map(({ id }) => id)];
 
-    for (const { entryId } of evaluate(list, 'es').issues) expect(linkTargets).toContain(entryId);
+    for (const { entryId } of evaluateFixtureList(list, 'es').issues)
+      expect(linkTargets).toContain(entryId);
   });
 });

@@ -4,16 +4,16 @@ import { buildEntry, buildList, buildValidList } from '@/testing/listBuilders';
 import { evaluateList } from './evaluateList';
 import type { WarbandList } from './types';
 
-function evaluate(list: WarbandList) {
+function evaluateFixtureList(list: WarbandList) {
   return evaluateList(list, fixtureRuleset, 'en');
 }
 
 function getIssueCodes(list: WarbandList) {
-  return evaluate(list).issues.map(({ code }) => code);
+  return evaluateFixtureList(list).issues.map(({ code }) => code);
 }
 
 it('sums the costs and the models of all entries', () => {
-  expect(evaluate(buildValidList())).toMatchObject({
+  expect(evaluateFixtureList(buildValidList())).toMatchObject({
     entries: [{ cost: 85 }, { cost: 24 }, { cost: 81 }],
     totalPoints: 190,
     modelCount: 6,
@@ -22,7 +22,7 @@ it('sums the costs and the models of all entries', () => {
 
 describe('points', () => {
   it('reports a total one point above the budget as an error', () => {
-    expect(evaluate(buildValidList({ pointsBudget: 189 })).issues).toEqual([
+    expect(evaluateFixtureList(buildValidList({ pointsBudget: 189 })).issues).toEqual([
       { code: 'POINTS_OVER', severity: 'error', entryId: null, params: { count: 190, limit: 189 } },
     ]);
   });
@@ -47,7 +47,7 @@ describe('points', () => {
       buildEntry('hound-pack'),
     ];
 
-    expect(evaluate(buildList({ pointsBudget: 350, entries }))).toMatchObject({
+    expect(evaluateFixtureList(buildList({ pointsBudget: 350, entries }))).toMatchObject({
       totalPoints,
       issues,
     });
@@ -59,13 +59,13 @@ it.each([
   ['warnings', 350],
   ['invalid', 100],
 ])('gives the status "%s" to 190 points on a budget of %i', (expectedStatus, pointsBudget) => {
-  expect(evaluate(buildValidList({ pointsBudget })).status).toBe(expectedStatus);
+  expect(evaluateFixtureList(buildValidList({ pointsBudget })).status).toBe(expectedStatus);
 });
 
 it('ignores the stored evaluation', () => {
   const list = buildValidList({ status: 'invalid', totalPoints: 999 });
 
-  expect(evaluate(list)).toMatchObject({ status: 'valid', totalPoints: 190 });
+  expect(evaluateFixtureList(list)).toMatchObject({ status: 'valid', totalPoints: 190 });
 });
 
 it('lists the errors of an empty list before its warning', () => {
@@ -78,7 +78,9 @@ it('lists the errors of an empty list before its warning', () => {
 });
 
 it('keeps a list whose warband was removed, and explains why it is invalid', () => {
-  const evaluation = evaluate(buildList({ warbandId: 'removed', entries: [buildEntry('gone')] }));
+  const evaluation = evaluateFixtureList(
+    buildList({ warbandId: 'removed', entries: [buildEntry('gone')] }),
+  );
 
   expect(evaluation).toMatchObject({ warband: null, status: 'invalid', entries: [{ id: 'gone' }] });
   expect(evaluation.issues[0]).toMatchObject({

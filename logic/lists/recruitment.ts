@@ -4,7 +4,7 @@ import type { UnitProfile, Warband } from '../ruleset/schema';
 import { createEntry } from './entryEdits';
 import { evaluateEntry } from './evaluateEntry';
 import { MAX_ENTRY_COUNT } from './limits';
-import type { ListEvaluation } from './types';
+import type { EvaluatedEntry, ListEvaluation } from './types';
 import { countArchetype } from './validateComposition';
 
 /** The hard limit that one more entry would break. Points are never a hard limit. */
@@ -20,6 +20,11 @@ export interface RecruitOffer {
   /** The number of entries that use the profile. */
   takenCount: number;
   block: RecruitBlock | null;
+}
+
+/** Evaluates the entry that recruiting `profile` adds, with its default equipment. */
+export function evaluateNewEntry(profile: UnitProfile, ruleset: Ruleset): EvaluatedEntry {
+  return evaluateEntry(createEntry(profile, profile.id), ruleset);
 }
 
 function getRecruitBlock(
@@ -47,7 +52,7 @@ export function getRecruitOffers(evaluation: ListEvaluation, ruleset: Ruleset): 
     const takenCount = entries.filter((entry) => entry.profile === profile).length;
     return {
       profile,
-      price: evaluateEntry(createEntry(profile, ''), ruleset).cost,
+      price: evaluateNewEntry(profile, ruleset).cost,
       takenCount,
       block: getRecruitBlock(profile, takenCount, warband, evaluation),
     };

@@ -1,8 +1,8 @@
-import type { OptionKind } from '../lists/types';
-import { findRecords, type Ruleset } from '../ruleset/indexRuleset';
-import { getAbilityAccess, getAllowedAbilities } from '../ruleset/queries';
+import { getOptionGroups } from '../lists/optionGroups';
+import type { OptionKind, ResolvedOption } from '../lists/types';
+import type { Ruleset } from '../ruleset/indexRuleset';
 import type { UnitProfile } from '../ruleset/schema';
-import { createAbilityItem, createEquipmentItem, createMountItem } from './referenceItems';
+import { createMountItem } from './referenceItems';
 import type { ChipItem } from './types';
 
 export interface ProfileOptionGroup {
@@ -13,36 +13,30 @@ export interface ProfileOptionGroup {
   items: ChipItem[];
 }
 
-function getEquipmentGroup(profile: UnitProfile, ruleset: Ruleset): ProfileOptionGroup {
-  const items = [...(ruleset.equipmentTerms.get(profile.id) ?? [])].flatMap(([id, { cost }]) => {
-    const equipment = ruleset.equipment.get(id);
-    if (!equipment || profile.defaultEquipmentIds.includes(id)) return [];
-    return [createEquipmentItem({ ...equipment, cost })];
-  });
-  return { kind: 'equipment', items };
+/** Returns null for an option that the ruleset lacks. */
+function createChipItem(option: ResolvedOption, ruleset: Ruleset): ChipItem | null {
+  const { kind, id, name, text, unitCost } = option;
+  if (kind === 'mount') {
+    const mount = ruleset.mounts.get(id);
+    return mount ? createMountItem(mount, ruleset) : null;
+  }
+  return name && text ? { kind, id, name, text, cost: unitCost } : null;
 }
 
-function getAbilityGroup(
-  profile: UnitProfile,
-  kind: 'skill' | 'spell',
-  ruleset: Ruleset,
-): ProfileOptionGroup {
-  const access = getAbilityAccess(profile, kind, ruleset);
-  const items = getAllowedAbilities(access).map((ability) => createAbilityItem(kind, ability));
-  return { kind, slotCount: access.slotCount, items };
-}
-
-/** Returns what `profile` may take besides its default equipment, without empty groups. */
+/** Returns what `profile` may take besides its default equipment: one non-empty group per kind. */
 export function getProfileOptionGroups(
   profile: UnitProfile,
   ruleset: Ruleset,
 ): ProfileOptionGroup[] {
-  const mounts = findRecords(ruleset.mounts, profile.mountOptions);
-  const groups: ProfileOptionGroup[] = [
-    getEquipmentGroup(profile, ruleset),
-    getAbilityGroup(profile, 'skill', ruleset),
-    getAbilityGroup(profile, 'spell', ruleset),
-    { kind: 'mount', items: mounts.map((mount) => createMountItem(mount, ruleset)) },
-  ];
-  return groups.filter((group) => group.items.length > 0);
+  const groupsByKind = new Map<OptionKind, ProfileOptionGroup>();
+  for (const { kind, slotCount, options } of getOptionGroups(profile, ruleset)) {
+    const group = groupsByKind.get(kind) ?? { kind, slotCount: slotCount ?? undefined, items: [] };
+    for (const option of options) {
+      const isDefault = kind === 'equipment' && profile.defaultEquipmentIds.includes(option.id);
+      const item = createChipItem(option, ruleset);
+      if (item && !isDefault) group.items.push(item);
+    }
+    groupsByKind.set(kind, group);
+  }
+  return [...groupsByKind.values()].filter((group) => group.items.length > 0);
 }

@@ -1,6 +1,5 @@
-import { createEntry } from '../lists/entryEdits';
 import { getEntryRuleTexts, getRuleTexts } from '../lists/entryRules';
-import { evaluateEntry } from '../lists/evaluateEntry';
+import { evaluateNewEntry } from '../lists/recruitment';
 import type { Ruleset } from '../ruleset/indexRuleset';
 import { getWarbandProfiles } from '../ruleset/queries';
 import type { Ability, Equipment, Mount, Warband } from '../ruleset/schema';
@@ -39,7 +38,7 @@ export function getWarbandItems(ruleset: Ruleset): WarbandItem[] {
 
 export function getProfileItems(warband: Warband, ruleset: Ruleset): ProfileItem[] {
   return getWarbandProfiles(warband.id, ruleset).map((profile) => {
-    const entry = evaluateEntry(createEntry(profile, profile.id), ruleset);
+    const entry = evaluateNewEntry(profile, ruleset);
     const { id, name, cost } = entry;
     const rules = getEntryRuleTexts(entry, ruleset);
     return { kind: 'profile', id, name, profile, warband, cost, rules };

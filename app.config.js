@@ -17,6 +17,7 @@ module.exports = {
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -26,6 +27,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // Auto Backup would upload the lists to the player's cloud account.
     allowBackup: false,
     adaptiveIcon: {

@@ -12,7 +12,7 @@ test('builds a valid list from an empty app and finds it after a reload', async 
   await tapButton(/^Create$/);
   await tapButton('Recruit');
   await tapButton('Add Captain');
-  await page.getByRole('tab', { name: 'Troops' }).tap();
+  await page.getByRole('radio', { name: 'Troops' }).tap();
   await tapButton(/^Spearman/);
   await tapButton(/^Spearman/);
   for (let quantity = 1; quantity < 4; quantity++) await tapButton('Increase quantity');

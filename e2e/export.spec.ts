@@ -129,7 +129,7 @@ test.describe('PDF', () => {
 test('the Export screen shares the PNG that it previews', async ({ page }) => {
   const options = { lists: [buildValidList()], rulesetData: fixtureRulesetData };
   await openApp(page, '/lists/raiders/export', options);
-  await page.getByRole('tab', { name: 'Image' }).click();
+  await page.getByRole('radio', { name: 'Image' }).click();
   await expect(page.getByLabel('Image of the list Raiders')).toBeVisible();
 
   const downloadPromise = page.waitForEvent('download');

@@ -7,7 +7,6 @@ import {
   formatPointsChange,
   getEntryName,
   getEntryTitle,
-  getOptionName,
   summarizeOptions,
 } from '@/components/editor/entryText';
 import { AppText } from '@/components/ui/AppText';
@@ -23,6 +22,7 @@ import {
   getExtraOptions,
   type EntryDifference,
 } from '@/logic/comparison/compareEntries';
+import { getOptionName } from '@/logic/lists/optionName';
 
 import type { EvaluationPair } from './ComparisonFigures';
 

@@ -11,6 +11,7 @@ import { describeIssue } from '@/components/validation/describeIssue';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { getErrors } from '@/logic/lists/issues';
 import type { ListEvaluation } from '@/logic/lists/types';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 const MAX_TITLE_COUNT = 3;
 
@@ -35,7 +36,7 @@ export function ValidationBanner({ evaluation, onPress }: ValidationBannerProps)
     ...titles.slice(0, MAX_TITLE_COUNT),
     omittedCount > 0 && t('editor.moreIssues', { issueCount: omittedCount }),
   ];
-  const message = status === 'valid' ? t('editor.validBanner') : parts.filter(Boolean).join(' · ');
+  const message = status === 'valid' ? t('editor.validBanner') : joinCaption(parts);
 
   return (
     <Pressable

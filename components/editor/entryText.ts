@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Localize } from '@/components/ui/useLocalize';
+import { getOptionName } from '@/logic/lists/optionName';
 import type { EvaluatedEntry, ResolvedOption } from '@/logic/lists/types';
+import { joinCaption } from '@/logic/text/joinCaption';
 import { lowerCaseFirstLetter, upperCaseFirstLetter } from '@/logic/text/letterCase';
-
-export function getOptionName(option: ResolvedOption, t: TFunction, localize: Localize): string {
-  return option.name ? localize(option.name) : t(`common.unknownOptions.${option.kind}`);
-}
 
 /** Returns the player's name for the model, or else the profile's name. */
 export function getEntryName(entry: EvaluatedEntry, localize: Localize): string {
@@ -34,9 +32,7 @@ export function summarizeOptions(
   const equipment = upperCaseFirstLetter(
     getNames('equipment').map(lowerCaseFirstLetter).join(', '),
   );
-  return [equipment, getNames('skill', 'spell').join(', '), ...getNames('mount')]
-    .filter(Boolean)
-    .join(' · ');
+  return joinCaption([equipment, getNames('skill', 'spell').join(', '), ...getNames('mount')]);
 }
 
 /** Returns a signed cost, such as "+8 pts" or "−27 pts". */

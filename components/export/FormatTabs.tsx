@@ -19,7 +19,7 @@ export function FormatTabs({ format, onSelect }: FormatTabsProps): ReactElement 
   const options = FORMATS.map((value) => ({ value, label: t(`export.tabs.${value}`) }));
   return (
     <View style={[layout.column, styles.tabs]}>
-      <ChipGroup role="tab" options={options} selectedValue={format} onSelect={onSelect} />
+      <ChipGroup options={options} selectedValue={format} onSelect={onSelect} />
     </View>
   );
 }

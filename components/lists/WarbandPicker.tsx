@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatModelRange } from '@/components/reference/formatters';
 import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
 import { Crest } from '@/components/ui/Crest';
@@ -53,7 +54,7 @@ export function WarbandPicker({
       </View>
       {selectedWarband && (
         <AppText variant="secondary" color="textMutedOnBackground" centered>
-          {`${localize(selectedWarband.description)} ${t('listForm.modelRange', { min: selectedWarband.minModels, max: selectedWarband.maxModels })}`}
+          {`${localize(selectedWarband.description)} ${formatModelRange(selectedWarband, t)}.`}
         </AppText>
       )}
     </>

@@ -17,6 +17,7 @@ import type { Ruleset } from '@/logic/ruleset/indexRuleset';
 import type { Warband } from '@/logic/ruleset/schema';
 
 import { ModelSection } from './ModelSection';
+import { UnknownOptionChips } from './UnknownOptionChips';
 
 export interface PlayEntryCardProps {
   entry: EvaluatedEntry;
@@ -84,6 +85,7 @@ export function PlayEntryCard({
           />
         </>
       )}
+      <UnknownOptionChips options={entry.options} />
     </Card>
   );
 }

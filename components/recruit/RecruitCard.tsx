@@ -13,6 +13,7 @@ import { StatBlock } from '@/components/ui/StatBlock';
 import { useLocalize } from '@/components/ui/useLocalize';
 import { sizes, spacing } from '@/constants/theme';
 import type { UnitProfile, Warband } from '@/logic/ruleset/schema';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 interface RecruitCardProps {
   profile: UnitProfile;
@@ -58,7 +59,7 @@ export const RecruitCard = memo(function RecruitCard({
               variant="secondary"
               color={isBlocked ? 'textOnDisabledSurface' : 'textMutedOnSurface'}
             >
-              {details.filter(Boolean).join(' · ')}
+              {joinCaption(details)}
             </AppText>
           </View>
           <PointsLabel points={price} />

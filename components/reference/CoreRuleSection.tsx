@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { ExpandableSection } from '@/components/ui/ExpandableSection';
 import { useLocalize } from '@/components/ui/useLocalize';
 import type { CoreRule } from '@/logic/ruleset/schema';
 
-import { ExpandableSection } from './ExpandableSection';
 import { RuleTable } from './RuleTable';
 
 interface CoreRuleSectionProps {

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Divider } from '@/components/ui/Divider';
+import { ExpandableSection } from '@/components/ui/ExpandableSection';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useLocalize } from '@/components/ui/useLocalize';
 import { spacing } from '@/constants/theme';
 import { getProfileOptionGroups } from '@/logic/reference/profileOptions';
 import type { ChipItem, ProfileItem } from '@/logic/reference/types';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
+import { joinCaption } from '@/logic/text/joinCaption';
 
-import { ExpandableSection } from './ExpandableSection';
-import { joinCaption } from './formatters';
 import { RuleChips } from './RuleChips';
 import { StatCard } from './StatCard';
 

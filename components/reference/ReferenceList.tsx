@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout } from '@/components/ui/layout';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useLocalize } from '@/components/ui/useLocalize';
 import { spacing } from '@/constants/theme';
@@ -65,31 +66,25 @@ export function ReferenceList({
 
   return (
     <>
-      <FlashList
+      <ScreenList
         ref={ref}
         data={rows}
         keyExtractor={getItemKey}
         getItemType={(row) => row.kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
         ListHeaderComponent={header && <View style={[layout.column, styles.header]}>{header}</View>}
-        renderItem={({ item: row }) => (
-          <View style={[layout.column, styles.row]}>
-            {row.kind === 'header' ? (
-              <ReferenceSectionHeader section={row.section} />
-            ) : (
-              <ReferenceCard
-                item={row}
-                ruleset={ruleset}
-                warband={warband}
-                onOpenItem={openItem}
-                onOpenWarband={onOpenWarband}
-              />
-            )}
-          </View>
-        )}
+        renderItem={({ item: row }) =>
+          row.kind === 'header' ? (
+            <ReferenceSectionHeader section={row.section} />
+          ) : (
+            <ReferenceCard
+              item={row}
+              ruleset={ruleset}
+              warband={warband}
+              onOpenItem={openItem}
+              onOpenWarband={onOpenWarband}
+            />
+          )
+        }
       />
       {sheetItem && <ItemSheet item={sheetItem} onClose={() => setSheetItem(null)} />}
     </>
@@ -97,7 +92,5 @@ export function ReferenceList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingVertical: spacing.sm },
-  row: { paddingBottom: spacing.md },
 });

@@ -7,8 +7,7 @@ import { useLanguage, useLocalize } from '@/components/ui/useLocalize';
 import { spacing } from '@/constants/theme';
 import type { TextItem } from '@/logic/reference/types';
 import { hasTranslation } from '@/logic/ruleset/localization';
-
-import { joinCaption } from './formatters';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 interface RuleBodyProps {
   item: TextItem;

@@ -23,7 +23,7 @@ export function WarbandTabBar({ tabs, selectedTabId, onSelect }: WarbandTabBarPr
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      <ChipGroup role="tab" options={options} selectedValue={selectedTabId} onSelect={onSelect} />
+      <ChipGroup options={options} selectedValue={selectedTabId} onSelect={onSelect} />
     </ScrollView>
   );
 }

@@ -19,8 +19,3 @@ export function formatLimit(
   if (min === max) return t('browse.limit.exact', { min });
   return min === 0 ? t('browse.limit.max', { max }) : t('browse.limit.range', { min, max });
 }
-
-/** Joins the non-empty `parts` of a caption. */
-export function joinCaption(parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { MessagePanel } from '@/components/ui/MessagePanel';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { TransferError } from '@/logic/transfer/types';
 
 import { describeTransferError } from './describeTransferError';
@@ -15,11 +16,14 @@ interface TransferErrorPanelProps {
 
 export function TransferErrorPanel({ error, icon }: TransferErrorPanelProps): ReactElement {
   const { t } = useTranslation();
+  const { title, message } = describeTransferError(error, t);
+  useAnnouncement(title);
   return (
-    <View role="alert" aria-live="polite">
+    <View role="alert">
       <MessagePanel
         icon={error.code === 'newerVersion' ? 'system-update' : icon}
-        {...describeTransferError(error, t)}
+        title={title}
+        message={message}
       />
     </View>
   );

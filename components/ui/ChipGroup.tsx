@@ -10,27 +10,26 @@ interface ChipGroupProps<Value extends string> {
   options: { value: Value; label: string }[];
   selectedValue: string;
   onSelect: (value: Value) => void;
-  /** `tab` for chips that switch the content below them. */
-  role?: 'radio' | 'tab';
 }
 
-/** One choice among a few, on the dark background. The chips share the width and wrap. */
+/**
+ * One choice among a few, on the dark background. The chips share the width and wrap. They are
+ * radio buttons even when they act as tabs, because VoiceOver reads the `tab` role as plain text.
+ */
 export function ChipGroup<Value extends string>({
   options,
   selectedValue,
   onSelect,
-  role = 'radio',
 }: ChipGroupProps<Value>): ReactElement {
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} style={styles.group}>
+    <View role="radiogroup" style={styles.group}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
           <Pressable
             key={value}
-            role={role}
-            aria-checked={role === 'radio' ? isSelected : undefined}
-            aria-selected={role === 'tab' ? isSelected : undefined}
+            role="radio"
+            aria-checked={isSelected}
             onPress={() => onSelect(value)}
             style={({ pressed }) => [
               styles.chip,

@@ -12,11 +12,12 @@ import { AppText } from './AppText';
 import { HeaderIllustration } from './HeaderIllustration';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { useIsCompact } from './useIsCompact';
 
 /** Below the status bar. The dark ground at the bottom lies behind the content. */
 const ILLUSTRATION_HEIGHT = 106;
 /** A longer title is set smaller, on up to three lines. */
-const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_LARGE_TITLE_LENGTH = { compact: 15, regular: 19 };
 
 interface ScreenProps {
   title: string;
@@ -43,6 +44,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const maxLargeTitleLength = MAX_LARGE_TITLE_LENGTH[useIsCompact() ? 'compact' : 'regular'];
   return (
     <View
       style={[
@@ -62,7 +64,7 @@ export function Screen({
         </View>
         <AppText
           role="heading"
-          variant={countCodePoints(title) > MAX_LARGE_TITLE_LENGTH ? 'rowTitle' : 'screenTitle'}
+          variant={countCodePoints(title) > maxLargeTitleLength ? 'rowTitle' : 'screenTitle'}
           color="textOnBackground"
           numberOfLines={3}
           maxFontSizeMultiplier={1.4}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -10,8 +10,13 @@ import { useIsFirstRender } from './useIsFirstRender';
 /** With position maintenance on, a row inserted at the top can land above the viewport. */
 const POSITION_MAINTENANCE = { disabled: true };
 
+type ScreenListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
 /** A FlashList whose rows are in the screen's content column, with a gap between them. */
-export function ScreenList<Item>({ renderItem, ...listProps }: FlashListProps<Item>): ReactElement {
+export function ScreenList<Item>({
+  renderItem,
+  ...listProps
+}: ScreenListProps<Item>): ReactElement {
   const isFirstRender = useIsFirstRender();
   return (
     <FlashList

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getOptionName } from '@/components/editor/entryText';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Divider } from '@/components/ui/Divider';
 import { layout } from '@/components/ui/layout';
 import { useLocalize } from '@/components/ui/useLocalize';
 import { getCostLines } from '@/logic/lists/costLines';
+import { getOptionName } from '@/logic/lists/optionName';
 import type { EvaluatedEntry } from '@/logic/lists/types';
 
 interface CostBreakdownSheetProps {

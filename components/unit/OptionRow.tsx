@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getOptionName } from '@/components/editor/entryText';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Divider } from '@/components/ui/Divider';
 import { useLocalize } from '@/components/ui/useLocalize';
+import { getOptionName } from '@/logic/lists/optionName';
 import type { ResolvedOption } from '@/logic/lists/types';
 
 interface OptionRowProps {

@@ -11,6 +11,7 @@ import { useLocalize } from '@/components/ui/useLocalize';
 import { spacing } from '@/constants/theme';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
 import type { UnitProfile, Warband } from '@/logic/ruleset/schema';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 import { RuleRows } from './RuleRows';
 
@@ -44,7 +45,7 @@ export function ProfilePanel({
             {showsProfileName ? `${localize(profile.name)} · ${archetypeName}` : archetypeName}
           </AppText>
           <AppText variant="secondary" color="textMutedOnSurface">
-            {details.filter(Boolean).join(' · ')}
+            {joinCaption(details)}
           </AppText>
         </View>
       </View>

@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RuleBody } from '@/components/reference/RuleBody';
 import { Divider } from '@/components/ui/Divider';
-import { ExpandableRow } from '@/components/ui/ExpandableRow';
+import { ExpandableSection } from '@/components/ui/ExpandableSection';
 import { useLocalize } from '@/components/ui/useLocalize';
-import { findRecords, type Ruleset } from '@/logic/ruleset/indexRuleset';
+import { getRuleTexts } from '@/logic/lists/entryRules';
+import type { Ruleset } from '@/logic/ruleset/indexRuleset';
 
-export function RuleRows({
-  ruleIds,
-  ruleset,
-}: {
+interface RuleRowsProps {
   ruleIds: string[];
   ruleset: Ruleset;
-}): ReactElement {
+}
+
+export function RuleRows({ ruleIds, ruleset }: RuleRowsProps): ReactElement {
   const localize = useLocalize();
   return (
     <>
-      {findRecords(ruleset.rules, ruleIds).map((rule, index) => (
+      {getRuleTexts(ruleIds, ruleset).map((rule, index) => (
         <View key={rule.id}>
           {index > 0 && <Divider />}
-          <ExpandableRow title={localize(rule.name)} text={localize(rule.text)} />
+          <ExpandableSection title={localize(rule.name)}>
+            <RuleBody item={rule} showKind={false} />
+          </ExpandableSection>
         </View>
       ))}
     </>

@@ -3,18 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import {
-  formatPointsChange,
-  getEntryName,
-  getEntryTitle,
-  getOptionName,
-} from '@/components/editor/entryText';
+import { formatPointsChange, getEntryName, getEntryTitle } from '@/components/editor/entryText';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { useLocalize, type Localize } from '@/components/ui/useLocalize';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Fix } from '@/logic/fixes/fix';
+import { getOptionName } from '@/logic/lists/optionName';
 
 function describeFix(fix: Fix, t: TFunction, localize: Localize): string {
   switch (fix.type) {

@@ -10,6 +10,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { spacing } from '@/constants/theme';
 import { getErrors, getWarnings } from '@/logic/lists/issues';
 import type { ListEvaluation, WarbandList } from '@/logic/lists/types';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 interface ValidationSummaryProps {
   list: WarbandList;
@@ -33,7 +34,7 @@ export function ValidationSummary({ list, evaluation }: ValidationSummaryProps):
         <View style={styles.statusRow}>
           <StatusBadge status={evaluation.status} />
           <AppText variant="secondary" color="textMutedOnSurface">
-            {details.filter(Boolean).join(' · ')}
+            {joinCaption(details)}
           </AppText>
         </View>
       </View>

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { getEntryName, getOptionName } from '@/components/editor/entryText';
+import { getEntryName } from '@/components/editor/entryText';
 import type { Localize } from '@/components/ui/useLocalize';
 import { getIssueMagnitude } from '@/logic/lists/issues';
+import { getOptionName } from '@/logic/lists/optionName';
 import type { EvaluatedEntry, OptionInvalidParams, ValidationIssue } from '@/logic/lists/types';
 
 interface IssueText {

@@ -20,7 +20,7 @@ defineScreenshots('browse a warband', async ({ page, t, capture }) => {
   await capture('browse-units');
 
   for (const tabId of ['rules', 'equipment', 'spells', 'mounts', 'units'] as const) {
-    await page.getByRole('tab', { name: t(`browse.tabs.${tabId}`) }).tap();
+    await page.getByRole('radio', { name: t(`browse.tabs.${tabId}`) }).tap();
     if (tabId !== 'units') await capture(`browse-${tabId}`);
   }
 

@@ -32,7 +32,7 @@ defineScreenshots('empty list', async ({ page, t, capture }) => {
 defineScreenshots('Recruit', async ({ page, t, capture }) => {
   await openApp(page, '/lists/raiders/recruit', { lists: [raiders] });
   await capture('recruit');
-  await page.getByRole('tab', { name: t('common.archetypeGroups.troop') }).tap();
+  await page.getByRole('radio', { name: t('common.archetypeGroups.troop') }).tap();
   await capture('recruit-troops');
 });
 

@@ -9,7 +9,7 @@ import { defineScreenshots } from '../support/screenshots';
 import { openApp } from '../support/test';
 
 async function selectTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('radio', { name }).click();
 }
 
 async function scrollToEnd(page: Page): Promise<void> {

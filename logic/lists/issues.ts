@@ -31,3 +31,7 @@ export function getIssueKey({ code, params, entryId }: ValidationIssue): string 
 export function getIssueMagnitude({ params }: ValidationIssue): number {
   return 'count' in params && 'limit' in params ? Math.abs(params.count - params.limit) : 1;
 }
+
+export function hasEntryError(issues: ValidationIssue[], entryId: string): boolean {
+  return issues.some((issue) => issue.entryId === entryId && issue.severity === 'error');
+}

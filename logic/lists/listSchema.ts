@@ -6,7 +6,7 @@ import type { ListEntry, WarbandList } from './types';
 
 const idListSchema = z.array(z.string());
 
-export const listEntrySchema = z.object({
+const listEntrySchema = z.object({
   id: z.string(),
   profileId: z.string(),
   profileName: z.object({ en: z.string(), fr: z.string().optional(), es: z.string().optional() }),

@@ -39,7 +39,7 @@ it.each([
 ])('shows the tab %s', async (tabName, expectedText) => {
   await renderApp({ url: WARBAND_URL });
 
-  await press(tabName, 'tab');
+  await press(tabName, 'radio');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

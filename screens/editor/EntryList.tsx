@@ -9,7 +9,7 @@ import { useIsFirstRender } from '@/components/ui/useIsFirstRender';
 import { useListEdits } from '@/hooks/useListEdits';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
 import { useRuleset } from '@/hooks/useRuleset';
-import { getErrors } from '@/logic/lists/issues';
+import { hasEntryError } from '@/logic/lists/issues';
 
 /** The rows that fit under the summary on a large phone. */
 const FIRST_RENDER_ROW_COUNT = 6;
@@ -29,7 +29,6 @@ export function EntryList({
   const ruleset = useRuleset();
   const { removeEntry } = useListEdits(list.id);
   const entries = useIsFirstRender() ? list.entries.slice(0, FIRST_RENDER_ROW_COUNT) : list.entries;
-  const invalidEntryIds = new Set(getErrors(evaluation.issues).map((issue) => issue.entryId));
   return (
     <LayoutAnimationConfig skipEntering skipExiting>
       <View collapsable={false}>
@@ -39,7 +38,7 @@ export function EntryList({
             entry={entry}
             ruleset={ruleset}
             warband={evaluation.warband}
-            hasError={invalidEntryIds.has(entry.id)}
+            hasError={hasEntryError(evaluation.issues, entry.id)}
             onOpen={onOpenEntry}
             onOpenMenu={onOpenEntryMenu}
             onRemove={removeEntry}

@@ -32,11 +32,11 @@ it('acceptance 9: shares a PDF, an image and text while offline', async () => {
   const connectivity = { isOnline: async () => false, subscribe: () => () => {} };
   const { shareSheet } = await openExport(buildValidList(), { connectivity });
 
-  await press('PDF', 'tab');
+  await press('PDF', 'radio');
   await press('Share PDF');
-  await press('Image', 'tab');
+  await press('Image', 'radio');
   await press('Share image');
-  await press('Text', 'tab');
+  await press('Text', 'radio');
   await press('Share text');
 
   expect(shareSheet.shareFile.mock.calls).toEqual([
@@ -92,7 +92,7 @@ describe('share sheet', () => {
     ['Link', 'Share link'],
   ])('opens once for a double tap on the %s tab', async (tabName, buttonName) => {
     const { shareSheet } = await openExport();
-    await press(tabName, 'tab');
+    await press(tabName, 'radio');
 
     await press(buttonName);
     await advanceTime(200);
@@ -106,7 +106,7 @@ describe('share sheet', () => {
   it('opens again after a cancelled share that never settles', async () => {
     const { shareSheet } = await openExport();
     shareSheet.shareFile.mockReturnValueOnce(createPendingPromise());
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
     await press('Share PDF');
 
     await advanceTime(1000);
@@ -126,7 +126,7 @@ describe('share sheet', () => {
   it('reports its failure separately from a failed write', async () => {
     const { shareSheet } = await openExport();
     shareSheet.shareFile.mockRejectedValueOnce(new Error('No activity found'));
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     await press('Share PDF');
 
@@ -144,7 +144,7 @@ describe('image', () => {
   it('shows progress and disables sharing while it is rendered', async () => {
     await openExport(buildValidList(), { renderImage: createPendingPromise });
 
-    await press('Image', 'tab');
+    await press('Image', 'radio');
 
     expect(screen.getByText('Drawing the image…')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
@@ -153,7 +153,7 @@ describe('image', () => {
   it('previews the file that is shared', async () => {
     await openExport(buildValidList({ name: 'A/B [v2]' }));
 
-    await press('Image', 'tab');
+    await press('Image', 'radio');
 
     expect(screen.getByLabelText('Image of the list A/B [v2]')).toHaveProp('source', {
       uri: 'file:///A B v2.png',
@@ -163,9 +163,9 @@ describe('image', () => {
   it('is rendered once across tab changes', async () => {
     const { renderImage } = await openExport();
 
-    await press('Image', 'tab');
-    await press('Text', 'tab');
-    await press('Image', 'tab');
+    await press('Image', 'radio');
+    await press('Text', 'radio');
+    await press('Image', 'radio');
 
     expect(renderImage).toHaveBeenCalledTimes(1);
   });
@@ -173,7 +173,7 @@ describe('image', () => {
   it('reports a failed write and recovers on Retry', async () => {
     const { fileExporter } = await openExport();
     fileExporter.writeFile.mockRejectedValueOnce(diskFullError);
-    await press('Image', 'tab');
+    await press('Image', 'radio');
     expect(screen.getByText('Could not create file')).toBeOnTheScreen();
 
     await press('Retry');
@@ -184,11 +184,11 @@ describe('image', () => {
   it('offers the PDF for a list that is too tall', async () => {
     const { renderImage } = await openExport();
     renderImage.mockRejectedValueOnce(new ImageTooTallError(40_000, 16_000));
-    await press('Image', 'tab');
+    await press('Image', 'radio');
 
     await press('Show PDF');
 
-    expect(screen.getByRole('tab', { name: 'PDF' })).toBeSelected();
+    expect(screen.getByRole('radio', { name: 'PDF' })).toBeChecked();
   });
 });
 
@@ -196,7 +196,7 @@ describe('PDF', () => {
   it('previews INVALID and the stat line of a mount', async () => {
     await openExport(buildValidList({ pointsBudget: 100 }));
 
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     expect(screen.getByText('INVALID')).toBeOnTheScreen();
     expect(screen.getByText('Mount: Warhorse')).toBeOnTheScreen();
@@ -208,7 +208,7 @@ describe('PDF', () => {
   ])('uses the paper size of region %s', async (regionCode, expected) => {
     const getDeviceLocale = () => ({ languageTag: 'en', regionCode });
     const { fileExporter } = await openExport(buildValidList(), { getDeviceLocale });
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     await press('Share PDF');
 
@@ -217,7 +217,7 @@ describe('PDF', () => {
 
   it('leaves out the rules by default', async () => {
     const { fileExporter } = await openExport();
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     await press('Share PDF');
 
@@ -227,7 +227,7 @@ describe('PDF', () => {
 
   it('adds the glossary to the preview and the file with Include rules', async () => {
     const { fileExporter } = await openExport();
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     await press('Include rules', 'switch');
     await press('Share PDF');
@@ -239,7 +239,7 @@ describe('PDF', () => {
   it('shows progress while the file is written', async () => {
     const { fileExporter } = await openExport();
     fileExporter.writePdf.mockReturnValueOnce(createPendingPromise());
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
 
     fireEvent.press(screen.getByRole('button', { name: 'Share PDF' }));
 
@@ -249,7 +249,7 @@ describe('PDF', () => {
   it('reports a failed write and shares on Retry', async () => {
     const { fileExporter, shareSheet } = await openExport();
     fileExporter.writePdf.mockRejectedValueOnce(diskFullError);
-    await press('PDF', 'tab');
+    await press('PDF', 'radio');
     await press('Share PDF');
     expect(screen.getByText('Could not create file')).toBeOnTheScreen();
 
@@ -264,7 +264,7 @@ describe('link', () => {
   it('shows a QR code and explains scanning and pasting', async () => {
     await openExport();
 
-    await press('Link', 'tab');
+    await press('Link', 'radio');
 
     expect(screen.getByLabelText('QR code of the list Raiders')).toBeOnTheScreen();
     expect(screen.getByText('Scan it')).toBeOnTheScreen();
@@ -273,7 +273,7 @@ describe('link', () => {
 
   it('is copied', async () => {
     const { clipboard } = await openExport();
-    await press('Link', 'tab');
+    await press('Link', 'radio');
 
     await press('Copy');
 
@@ -283,7 +283,7 @@ describe('link', () => {
   it('is shared without a code when it is too long for one', async () => {
     const list = buildNamedList(60);
     const { shareSheet } = await openExport(list);
-    await press('Link', 'tab');
+    await press('Link', 'radio');
 
     await press('Share link');
 

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { spacing } from '@/constants/theme';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
@@ -85,27 +85,23 @@ export function PlayScreen({ list, evaluation }: EvaluatedList): ReactElement {
       <View style={[layout.column, styles.summary]}>
         <TrackedSummary listId={list.id} evaluation={evaluation} />
       </View>
-      <FlashList
+      <ScreenList
         data={entries}
         keyExtractor={(entry) => entry.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={[layout.column, styles.row]}>
+          <View style={[layout.column, styles.intro]}>
             <PlayIntro evaluation={evaluation} />
           </View>
         }
         renderItem={({ item: entry }) => (
-          <View style={[layout.column, styles.row]}>
-            {/* The key stops a recycled cell from animating the previous entry's hearts. */}
-            <TrackedEntryCard
-              key={entry.id}
-              listId={list.id}
-              entry={entry}
-              warband={warband}
-              onOpenItem={setSheet}
-            />
-          </View>
+          // The key stops a recycled cell from animating the previous entry's hearts.
+          <TrackedEntryCard
+            key={entry.id}
+            listId={list.id}
+            entry={entry}
+            warband={warband}
+            onOpenItem={setSheet}
+          />
         )}
       />
       {sheet === 'warbandRules' && (
@@ -133,6 +129,5 @@ export function PlayScreen({ list, evaluation }: EvaluatedList): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { paddingVertical: spacing.xs },
-  content: { paddingVertical: spacing.xs },
-  row: { paddingBottom: spacing.md },
+  intro: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { PlayEntryCard, type PlayEntryCardProps } from '@/components/play/PlayEntryCard';
-import { UnknownOptionChips } from '@/components/reference/UnknownOptionChips';
 import { useGameActions, useLostWounds } from '@/hooks/useGameSession';
 import { useRuleset } from '@/hooks/useRuleset';
 
@@ -23,16 +22,13 @@ export function TrackedEntryCard({
   const lostWounds = useLostWounds(listId, entry.id);
   const { toggleWound } = useGameActions(listId);
   return (
-    <>
-      <PlayEntryCard
-        entry={entry}
-        warband={warband}
-        ruleset={ruleset}
-        lostWounds={lostWounds}
-        onToggleWound={(wound) => toggleWound(entry.id, wound)}
-        onOpenItem={onOpenItem}
-      />
-      <UnknownOptionChips options={entry.options} />
-    </>
+    <PlayEntryCard
+      entry={entry}
+      warband={warband}
+      ruleset={ruleset}
+      lostWounds={lostWounds}
+      onToggleWound={(wound) => toggleWound(entry.id, wound)}
+      onOpenItem={onOpenItem}
+    />
   );
 }

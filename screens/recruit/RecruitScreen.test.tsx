@@ -60,7 +60,7 @@ it('does not disable a profile that costs more than the points left', async () =
 it('filters by archetype', async () => {
   await openRecruit(buildList());
 
-  await press('Troops', 'tab');
+  await press('Troops', 'radio');
 
   expect(screen.getByText('Spearman')).toBeOnTheScreen();
   expect(screen.queryByText('Captain')).toBeNull();

@@ -64,7 +64,6 @@ export function RecruitScreen({ list, evaluation }: EvaluatedList): ReactElement
           contentContainerStyle={styles.filters}
         >
           <ChipGroup
-            role="tab"
             options={[
               { value: 'all', label: t('recruit.all') },
               ...archetypes.map((value) => ({

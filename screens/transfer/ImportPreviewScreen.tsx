@@ -22,7 +22,7 @@ import { useRuleset } from '@/hooks/useRuleset';
 import { useScreenNavigation } from '@/hooks/useScreenNavigation';
 import { useSharedList } from '@/hooks/useSharedList';
 import { evaluateList } from '@/logic/lists/evaluateList';
-import { getErrors } from '@/logic/lists/issues';
+import { hasEntryError } from '@/logic/lists/issues';
 import type { ListContent } from '@/logic/transfer/contentSchema';
 
 export function ImportPreviewScreen({ content }: { content: ListContent }): ReactElement {
@@ -35,7 +35,6 @@ export function ImportPreviewScreen({ content }: { content: ListContent }): Reac
   const evaluation = evaluateList(list, ruleset, useLanguage());
   const { warband, entries, issues, modelCount } = evaluation;
   const warbandName = useWarbandName(warband);
-  const invalidEntryIds = new Set(getErrors(issues).map((issue) => issue.entryId));
   const { dataVersion } = ruleset.info;
 
   async function addList(): Promise<void> {
@@ -85,7 +84,7 @@ export function ImportPreviewScreen({ content }: { content: ListContent }): Reac
             <EntrySummary
               entry={entry}
               warband={warband}
-              hasError={invalidEntryIds.has(entry.id)}
+              hasError={hasEntryError(issues, entry.id)}
             />
           </Card>
         )}

@@ -48,6 +48,7 @@ export function PasteLinkScreen(): ReactElement {
     <Screen
       title={t('transfer.import.title')}
       onBack={navigation.goBack}
+      hasForm
       footer={
         <>
           <Button

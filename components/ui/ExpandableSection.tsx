@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
 import { sizes, spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { layout } from './layout';
 
 interface ExpandableSectionProps {
   title: string;

@@ -30,5 +30,5 @@ export function UnknownOptionChips({ options }: UnknownOptionChipsProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

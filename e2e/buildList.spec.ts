@@ -1,3 +1,4 @@
+import { dragLeft } from './support/gestures';
 import { buildSampleList } from './support/sampleStates';
 import { expect, openApp, test } from './support/test';
 
@@ -31,17 +32,9 @@ test('removes an entry with a touch swipe', async ({ page }) => {
   await openApp(page, '/lists/raiders', {
     lists: [buildSampleList('free-companies-350', { id: 'raiders' })],
   });
-  const { y, height } = await page.getByRole('button', { name: /^Scout/ }).boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...xs) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: xs.map((x) => ({ x, y: y + height / 2 })),
-    });
 
-  await touch('touchStart', 340);
-  for (let x = 320; x > 100; x -= 20) await touch('touchMove', x);
-  await touch('touchEnd');
+  const release = await dragLeft(page.getByRole('button', { name: /^Scout/ }));
+  await release();
 
   await expect(page.getByText('Scout removed')).toBeVisible();
 });

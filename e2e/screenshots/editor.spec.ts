@@ -1,3 +1,6 @@
+import { rulesetData } from '@/data/rulesetData';
+
+import { dragLeft } from '../support/gestures';
 import { buildOutdatedList, buildSampleList, getProfileName } from '../support/sampleStates';
 import { defineScreenshots } from '../support/screenshots';
 import { openApp } from '../support/test';
@@ -100,4 +103,19 @@ defineScreenshots('Compare', async ({ page, t, capture }) => {
   await capture('compare');
   await page.getByText(t('compare.changeTypes.added')).last().scrollIntoViewIfNeeded();
   await capture('compare-differences');
+});
+
+defineScreenshots('swipe', async ({ page, language, capture }) => {
+  await openApp(page, '/lists/raiders', { lists: [raiders] });
+  await dragLeft(page.getByRole('button', { name: getProfileName('hedge-wizard', language) }));
+  await capture('editor-swipe');
+});
+
+defineScreenshots('render error', async ({ page, capture }) => {
+  const profiles = rulesetData.profiles.map((profile) => ({ ...profile, stats: undefined }));
+  await openApp(page, '/lists/raiders/recruit', {
+    lists: [raiders],
+    rulesetData: { ...rulesetData, profiles },
+  });
+  await capture('error-render');
 });

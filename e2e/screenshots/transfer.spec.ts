@@ -69,7 +69,8 @@ defineScreenshots('import by pasting', async ({ page, t, capture }) => {
 defineScreenshots('import from newer rules', async ({ page, capture }) => {
   await openApp(page, getLinkUrl(newerList));
   await capture('import-invalid');
-  await page.getByText('Wulfram One-Eye').last().scrollIntoViewIfNeeded();
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 2000);
   await capture('import-invalid-units');
 });
 

@@ -1,6 +1,6 @@
 import { dragLeft } from './support/gestures';
 import { buildSampleList } from './support/sampleStates';
-import { expect, openApp, test } from './support/test';
+import { expect, openApp, reloadApp, test } from './support/test';
 
 test('builds a valid list from an empty app and finds it after a reload', async ({ page }) => {
   const tapButton = (name) => page.getByRole('button', { name }).tap();
@@ -22,10 +22,9 @@ test('builds a valid list from an empty app and finds it after a reload', async 
   await tapButton('Make Captain the warleader');
   await expect(page.getByText('Ready for battle')).toBeVisible();
 
-  await expect(async () => {
-    await page.goto('/');
-    await expect(page.getByRole('button', { name: /^Raiders/ })).toContainText(/Valid.*95\/100/);
-  }).toPass();
+  await reloadApp(page);
+  await tapButton('Back');
+  await expect(page.getByRole('button', { name: /^Raiders/ })).toContainText(/Valid.*95\/100/);
 });
 
 test('removes an entry with a touch swipe', async ({ page }) => {

@@ -4,7 +4,7 @@ import type { ParsedMail } from 'mailparser';
 import type { RunningServer } from '@/backend/httpServer';
 import { startLocalEndpoint } from '@/dev/launcher/localEndpoint';
 
-import { expect, openApp, test } from './support/test';
+import { expect, openApp, reloadApp, test } from './support/test';
 
 const MESSAGE = 'L’épée est comptée deux fois 🐗';
 
@@ -52,7 +52,7 @@ test('a message that could not be delivered is sent at the next launch', async (
   await expect(page.getByText('Attempt 1 of 5 failed')).toBeVisible();
   await page.unroute(feedbackUrl);
 
-  await page.reload();
+  await reloadApp(page);
 
   await expect(page.getByText('Sent', { exact: true })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { sampleLists } from '@/dev/sampleLists';
 import { fixtureRulesetData } from '@/testing/fixtureRuleset';
 import { buildValidList } from '@/testing/listBuilders';
 
-import { expect, openApp, test } from './support/test';
+import { expect, openApp, reloadApp, test } from './support/test';
 
 test('plays a short game across a reload', async ({ page }) => {
   await openApp(page, '/lists/raiders', {
@@ -25,7 +25,7 @@ test('plays a short game across a reload', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(page.getByText('Game in progress')).toBeVisible();
 
-  await page.reload();
+  await reloadApp(page);
   await page.getByText('Game in progress').tap();
   await expect(page.getByText('4 of 6 standing')).toBeVisible();
   await expect(page.getByText('39 pts lost')).toBeVisible();

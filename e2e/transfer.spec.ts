@@ -4,7 +4,7 @@ import { redirectSystemPath } from '@/logic/transfer/redirectSystemPath';
 import { buildShareLink } from '@/logic/transfer/shareLink';
 import { buildBackupText } from '@/testing/transferBuilders';
 
-import { expect, openApp, test } from './support/test';
+import { expect, openApp, reloadApp, test } from './support/test';
 import { chooseFile, getSampleList } from './support/transfer';
 
 const raiders = getSampleList('Raiders');
@@ -30,7 +30,7 @@ test('a re-saved backup restores on an empty phone and survives a restart', asyn
 
   await page.getByRole('button', { name: 'Restore 2 lists' }).click();
   await page.getByRole('button', { name: 'Back to lists' }).click();
-  await page.reload();
+  await reloadApp(page);
 
   await expect(page.getByText('Raiders')).toBeVisible();
   await expect(page.getByText('Red Tusks')).toBeVisible();

@@ -10,6 +10,9 @@ import { useIsFirstRender } from './useIsFirstRender';
 /** With position maintenance on, a row inserted at the top can land above the viewport. */
 const POSITION_MAINTENANCE = { disabled: true };
 
+/** FlashList's default on a phone. It keeps its previous value when the prop becomes undefined. */
+const DRAW_DISTANCE = 250;
+
 type ScreenListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /** A FlashList whose rows are in the screen's content column, with a gap between them. */
@@ -21,7 +24,7 @@ export function ScreenList<Item>({
   return (
     <FlashList
       // Rows outside the viewport are mounted after the first paint.
-      drawDistance={isFirstRender ? 0 : undefined}
+      drawDistance={isFirstRender ? 0 : DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={POSITION_MAINTENANCE}

@@ -21,6 +21,20 @@ async function seedDatabase(connection: SqlConnection, options: PreviewOptions):
   if (options.sql) await connection.execAsync(options.sql);
 }
 
+function reportTransactions(connection: SqlConnection): SqlConnection {
+  return {
+    execAsync: (sql) => connection.execAsync(sql),
+    runAsync: (sql, params) => connection.runAsync(sql, params),
+    getAllAsync: (sql, params) => connection.getAllAsync(sql, params),
+    withTransactionAsync(task) {
+      window.isTransactionOpen = true;
+      return connection.withTransactionAsync(task).finally(() => {
+        window.isTransactionOpen = false;
+      });
+    },
+  };
+}
+
 /** The production services, except those that a browser cannot run. */
 export async function createBrowserServices(): Promise<AppServices> {
   const options = window.previewOptions ?? {};
@@ -29,6 +43,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   await seedDatabase(services.sqlConnection, options);
   return {
     ...services,
+    sqlConnection: reportTransactions(services.sqlConnection),
     appInfo: {
       ...services.appInfo,
       operatingSystem: 'Browser preview',

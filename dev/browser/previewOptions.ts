@@ -17,5 +17,7 @@ export interface PreviewOptions {
 declare global {
   interface Window {
     previewOptions?: PreviewOptions;
+    /** Lets a Playwright script wait for the writes to finish before it reloads the page. */
+    isTransactionOpen?: boolean;
   }
 }

@@ -39,3 +39,9 @@ export async function openApp(
   await page.goto(url);
   await page.getByRole('heading').first().waitFor();
 }
+
+/** Restarts the app once its queued writes are stored. */
+export async function reloadApp(page: Page): Promise<void> {
+  await page.waitForFunction(() => !window.isTransactionOpen);
+  await page.reload();
+}

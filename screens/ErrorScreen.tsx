@@ -15,18 +15,22 @@ interface ErrorScreenProps {
 export function ErrorScreen({ cause, onRetry }: ErrorScreenProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.appName')}>
+    <Screen
+      title={t('common.appName')}
+      footer={
+        <Button
+          label={cause === 'render' ? t('common.backToLists') : t('common.retry')}
+          onPress={onRetry}
+          grow
+        />
+      }
+    >
       <ScreenScrollView>
         <MessagePanel
           icon="report-problem"
           title={t(`common.errors.${cause}.title`)}
           message={t(`common.errors.${cause}.message`)}
-        >
-          <Button
-            label={cause === 'render' ? t('common.backToLists') : t('common.retry')}
-            onPress={onRetry}
-          />
-        </MessagePanel>
+        />
       </ScreenScrollView>
     </Screen>
   );

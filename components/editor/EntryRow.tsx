@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
+import type { AccessibilityActionEvent } from 'react-native';
 
 import { PressableCard } from '@/components/ui/Card';
-import { colors } from '@/constants/theme';
 import { evaluateEntry } from '@/logic/lists/evaluateEntry';
 import type { ListEntry } from '@/logic/lists/types';
 import type { Ruleset } from '@/logic/ruleset/indexRuleset';
@@ -50,14 +49,10 @@ export const EntryRow = memo(function EntryRow({
         onAccessibilityAction={runAccessibilityAction}
         onPress={() => onOpen(entryId)}
         onLongPress={() => onOpenMenu(entryId)}
-        style={hasError && styles.invalidCard}
+        invalid={hasError}
       >
         <EntrySummary entry={evaluateEntry(entry, ruleset)} warband={warband} hasError={hasError} />
       </PressableCard>
     </RemovableRow>
   );
-});
-
-const styles = StyleSheet.create({
-  invalidCard: { borderColor: colors.statusErrorHighlight, backgroundColor: colors.surfaceError },
 });

@@ -48,7 +48,7 @@ export function EntrySummary({ entry, warband, hasError }: EntrySummaryProps): R
           <AppText variant="secondaryBold" color={profile ? 'textMutedOnSurface' : 'statusError'}>
             {profile ? t(`common.archetypes.${profile.archetype}`) : t('common.removedProfile')}
           </AppText>
-          {details.map((detail) => ` · ${detail}`).join('')}
+          {details.map((detail) => `\u00a0· ${detail}`).join('')}
         </AppText>
       </View>
       <PointsLabel points={entry.cost} />

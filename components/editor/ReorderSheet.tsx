@@ -4,7 +4,7 @@ import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Portrait } from '@/components/ui/Portrait';
 import { useLocalize } from '@/components/ui/useLocalize';
@@ -40,13 +40,17 @@ export function ReorderSheet({
             <AppText variant="rowTitle" style={layout.fill}>
               {name}
             </AppText>
-            <IconButton
+            <Button
+              variant="secondary"
+              shape="icon"
               icon="arrow-upward"
               label={t('editor.moveUp', { name })}
               disabled={index === 0}
               onPress={() => onMove(entry.id, -1)}
             />
-            <IconButton
+            <Button
+              variant="secondary"
+              shape="icon"
               icon="arrow-downward"
               label={t('editor.moveDown', { name })}
               disabled={index === entries.length - 1}

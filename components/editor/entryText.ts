@@ -37,5 +37,7 @@ export function summarizeOptions(
 
 /** Returns a signed cost, such as "+8 pts" or "−27 pts". */
 export function formatPointsChange(pointsChange: number, t: TFunction): string {
-  return `${pointsChange < 0 ? '−' : '+'}${t('common.points', { count: Math.abs(pointsChange) })}`;
+  const points = t('common.points', { count: Math.abs(pointsChange) });
+  if (pointsChange === 0) return points;
+  return `${pointsChange < 0 ? '−' : '+'}${points}`;
 }

@@ -22,7 +22,8 @@ export function ExportNoticeBar({
 }: ExportNoticeBarProps): ReactElement {
   const { t } = useTranslation();
   const message = t(`export.notices.${notice}`);
-  if (notice === 'copied') return <Snackbar message={message} onTimeout={onTimeout} />;
+  if (notice === 'copied')
+    return <Snackbar tone="success" message={message} onTimeout={onTimeout} />;
   const retryAction = { label: t('common.retry'), onPress: onRetryFile };
   return (
     <View style={[layout.column, styles.bar]}>

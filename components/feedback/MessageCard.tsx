@@ -90,12 +90,12 @@ export function MessageCard({ message, onRetry, onDelete }: MessageCardProps): R
         />
       </View>
       {canRetryMessage(message) && (
-        <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={onRetry} />
+        <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.md + 2 },
+  card: { gap: spacing.md, paddingHorizontal: spacing.md + 2 },
 });

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
-  secondaryActions: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  secondaryActions: { gap: spacing.md, paddingHorizontal: spacing.xl },
   links: { alignItems: 'center' },
 });

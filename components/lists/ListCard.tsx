@@ -13,6 +13,7 @@ import { StatusBadge } from '@/components/ui/StatusBadge';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { ListEvaluation, WarbandList } from '@/logic/lists/types';
+import { joinCaption } from '@/logic/text/joinCaption';
 
 import { useWarbandName } from './useWarbandName';
 
@@ -37,6 +38,7 @@ export function ListCard({
   const isCompact = useIsCompact();
   const { warband, totalPoints, modelCount, status } = evaluation;
   const warbandName = useWarbandName(warband);
+  const modelCountText = t('common.models', { count: modelCount });
   const menuLabel = t('lists.menu.open', { name: list.name });
   return (
     <Card flush>
@@ -51,14 +53,24 @@ export function ListCard({
         >
           <Crest warband={warband} width={isCompact ? 42 : 52} />
           <View style={styles.details}>
-            <AppText variant="cardTitle" style={styles.title}>
-              {list.name}
-            </AppText>
+            <View style={styles.titleRow}>
+              <AppText variant="cardTitle" style={layout.fill}>
+                {list.name}
+              </AppText>
+              {!isCompact && <StatusBadge status={status} />}
+            </View>
             <AppText variant="secondary" color="textMutedOnSurface">
-              {`${warbandName} · ${t('common.models', { count: modelCount })}`}
+              {joinCaption([warbandName, !isCompact && modelCountText])}
             </AppText>
-            <View style={styles.pointsRow}>
-              <StatusBadge status={status} />
+            {isCompact && (
+              <View style={styles.statusRow}>
+                <AppText variant="secondary" color="textMutedOnSurface">
+                  {modelCountText}
+                </AppText>
+                <StatusBadge status={status} />
+              </View>
+            )}
+            <View style={layout.row}>
               {/* The key stops a recycled card from animating from another list's total. */}
               <View key={list.id} style={layout.fill}>
                 <Meter value={totalPoints} maxValue={list.pointsBudget} />
@@ -103,18 +115,17 @@ export function ListCard({
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: spacing.md + 2 },
+  summary: { padding: spacing.md + 2, paddingRight: sizes.touchTarget - spacing.sm },
   pressed: { backgroundColor: colors.surfaceSunken },
   details: { flex: 1, gap: 2 },
-  title: { marginRight: spacing.xl },
-  pointsRow: {
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm + 2,
-    paddingTop: 3,
+    justifyContent: 'space-between',
   },
-  menu: { position: 'absolute', top: 2, right: 0 },
+  menu: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
   game: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md + 2,

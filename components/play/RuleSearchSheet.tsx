@@ -46,6 +46,7 @@ export function RuleSearchSheet({ items, onClose }: RuleSearchSheetProps): React
           query={query}
           onChangeQuery={changeQuery}
           autoFocus
+          onSurface
         />
       </View>
       <FlashList

@@ -8,7 +8,7 @@ import type { CoreRule } from '@/logic/ruleset/schema';
 
 /** Added to each column's text length, so that a column of short cells keeps its padding. */
 const COLUMN_PADDING_LENGTH = 6;
-const MAX_COLUMN_LENGTH = 24;
+const MAX_COLUMN_LENGTH = 32;
 
 /** Returns a flex weight that follows the longest cell of the column. */
 function getColumnWeight(rows: string[][], columnIndex: number): number {

@@ -14,24 +14,41 @@ import { colors, radii, spacing } from '@/constants/theme';
 interface CardProps extends ViewProps {
   /** Removes the padding, for a card made of full-width rows. */
   flush?: boolean;
+  invalid?: boolean;
 }
 
-export function Card({ flush = false, style, ...viewProps }: CardProps): ReactElement {
-  return <View {...viewProps} style={[styles.card, flush && styles.flush, style]} />;
+export function Card({
+  flush = false,
+  invalid = false,
+  style,
+  ...viewProps
+}: CardProps): ReactElement {
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, flush && styles.flush, invalid && styles.invalid, style]}
+    />
+  );
 }
 
 interface PressableCardProps extends Omit<PressableProps, 'style' | 'children'> {
+  invalid?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function PressableCard({ style, ...pressableProps }: PressableCardProps): ReactElement {
+export function PressableCard({
+  invalid = false,
+  style,
+  ...pressableProps
+}: PressableCardProps): ReactElement {
   return (
     <Pressable
       role="button"
       {...pressableProps}
       style={({ pressed }) => [
         styles.card,
+        invalid && styles.invalid,
         style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
@@ -50,6 +67,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 3px 0 ${colors.surfaceShadow}`,
   },
   flush: { padding: 0, overflow: 'hidden' },
+  invalid: { borderColor: colors.statusErrorHighlight, backgroundColor: colors.surfaceError },
   pressed: { backgroundColor: colors.surfaceSunken, transform: [{ translateY: 2 }] },
   disabled: { backgroundColor: colors.surfaceDisabled, borderColor: colors.outlineDisabled },
 });

@@ -6,7 +6,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { AppText } from './AppText';
 import { layout } from './layout';
 
-interface ChipGroupProps<Value extends string> {
+export interface ChipGroupProps<Value extends string> {
   options: { value: Value; label: string }[];
   selectedValue: string;
   onSelect: (value: Value) => void;
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + 1,
     borderRadius: radii.sm + 2,
     borderWidth: 1,
     borderColor: colors.divider,

@@ -9,6 +9,8 @@ import * as paths from './illustrationPaths';
 import { SCENE_HEIGHT, SCENE_WIDTH } from './illustrationPaths';
 
 const DIM_OPACITY = 0.4;
+/** Fits the whole castle between the top of the screen and the bottom of the header. */
+const DIMMED_SCALE = 0.72;
 const HORIZON_Y = 198;
 /** The sky ends behind the ground, so that it leaves no line at the bottom edge. */
 const SKY_BOTTOM_Y = 240;
@@ -35,7 +37,7 @@ export function HeaderIllustration({
   const { width } = useWindowDimensions();
   const [zenithColor, middleColor, horizonColor] =
     warband?.skyColors ?? defaultWarbandColors.skyColors;
-  const scale = Math.max(1, width / (3 * SCENE_WIDTH - 4));
+  const scale = Math.max(variant === 'full' ? 1 : DIMMED_SCALE, width / (3 * SCENE_WIDTH - 4));
   const viewWidth = width / scale;
   const viewHeight = height / scale;
   const view = {
@@ -97,16 +99,23 @@ export function HeaderIllustration({
           ))}
         {terrain}
         <Path d={paths.CASTLE_PATH} fill={zenithColor} />
-        <Path
-          d={paths.CASTLE_WINDOWS_PATH}
-          stroke={horizonColor}
-          strokeWidth={4}
-          strokeLinecap="round"
-        />
         <Path d={paths.CAMP_PATH} fill={colors.background} />
-        <Path d={paths.TENT_DOORS_PATH} fill={horizonColor} opacity={0.85} />
         <Path d={paths.FLAGS_PATH} fill={middleColor} />
-        {variant === 'dimmed' && <Rect {...view} fill={colors.background} opacity={DIM_OPACITY} />}
+        {/* Beside a title, the lit windows and doors would read as punctuation. */}
+        {variant === 'dimmed' ? (
+          <Rect {...view} fill={colors.background} opacity={DIM_OPACITY} />
+        ) : (
+          <>
+            {' '}
+            <Path
+              d={paths.CASTLE_WINDOWS_PATH}
+              stroke={horizonColor}
+              strokeWidth={4}
+              strokeLinecap="round"
+            />
+            <Path d={paths.TENT_DOORS_PATH} fill={horizonColor} opacity={0.85} />
+          </>
+        )}
       </Svg>
     </View>
   );

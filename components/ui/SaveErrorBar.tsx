@@ -14,7 +14,7 @@ export function SaveErrorBar({ onRetry }: { onRetry: () => void }): ReactElement
   const insets = useSafeAreaInsets();
   return (
     <View style={{ backgroundColor: colors.statusError, paddingBottom: insets.bottom }}>
-      <View style={layout.column}>
+      <View style={[layout.column, { paddingHorizontal: 0 }]}>
         <Notice
           tone="error"
           message={t('common.errors.saveFailed')}

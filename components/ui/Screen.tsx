@@ -9,13 +9,14 @@ import type { Warband } from '@/logic/ruleset/schema';
 import { countCodePoints } from '@/logic/text/codePoints';
 
 import { AppText } from './AppText';
+import { BottomInsetContext } from './BottomInsetContext';
 import { HeaderIllustration } from './HeaderIllustration';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { useIsCompact } from './useIsCompact';
 
-/** Below the status bar. The dark ground at the bottom lies behind the content. */
-const ILLUSTRATION_HEIGHT = 106;
+/** Below the status bar. The dark ground starts at the bottom of the header. */
+const ILLUSTRATION_HEIGHT = 82;
 /** A longer title is set smaller, on up to three lines. */
 const MAX_LARGE_TITLE_LENGTH = { compact: 15, regular: 19 };
 
@@ -46,13 +47,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const maxLargeTitleLength = MAX_LARGE_TITLE_LENGTH[useIsCompact() ? 'compact' : 'regular'];
   return (
-    <View
-      style={[
-        styles.screen,
-        { paddingTop: insets.top },
-        !footer && { paddingBottom: insets.bottom },
-      ]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <HeaderIllustration
         warband={warband}
         height={insets.top + ILLUSTRATION_HEIGHT}
@@ -76,7 +71,9 @@ export function Screen({
         </AppText>
         <View style={styles.headerSide}>{headerAction}</View>
       </View>
-      <View style={layout.fill}>{children}</View>
+      <View style={layout.fill}>
+        <BottomInsetContext value={footer ? 0 : insets.bottom}>{children}</BottomInsetContext>
+      </View>
       {footer ? (
         <KeyboardStickyView enabled={hasForm} offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>

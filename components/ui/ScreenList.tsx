@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
+import { BottomInsetContext } from './BottomInsetContext';
 import { layout } from './layout';
 import { useIsFirstRender } from './useIsFirstRender';
 
@@ -21,6 +22,7 @@ export function ScreenList<Item>({
   ...listProps
 }: ScreenListProps<Item>): ReactElement {
   const isFirstRender = useIsFirstRender();
+  const paddingBottom = use(BottomInsetContext) + sizes.snackbarClearance;
   return (
     <FlashList
       // Rows outside the viewport are mounted after the first paint.
@@ -28,7 +30,7 @@ export function ScreenList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={POSITION_MAINTENANCE}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom }}
       {...listProps}
       renderItem={(info) => <View style={[layout.column, styles.row]}>{renderItem?.(info)}</View>}
     />
@@ -36,6 +38,5 @@ export function ScreenList<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
   row: { paddingTop: spacing.xs, paddingBottom: spacing.sm + 2 },
 });

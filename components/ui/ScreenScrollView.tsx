@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
 
+import { BottomInsetContext } from './BottomInsetContext';
 import { layout } from './layout';
 
 /** The footer's height plus room for an error message under the focused field. */
@@ -11,10 +12,11 @@ const KEYBOARD_CLEARANCE = 130;
 
 /** The scrolling content column of a Screen, with a gap between its children. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = use(BottomInsetContext) + spacing.xl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, styles.content]}
+      contentContainerStyle={[layout.column, styles.content, { paddingBottom }]}
     >
       {children}
     </ScrollView>

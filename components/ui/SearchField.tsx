@@ -14,6 +14,8 @@ interface SearchFieldProps {
   query: string;
   onChangeQuery: (query: string) => void;
   autoFocus?: boolean;
+  /** True inside a sheet. */
+  onSurface?: boolean;
 }
 
 export function SearchField({
@@ -21,17 +23,20 @@ export function SearchField({
   query,
   onChangeQuery,
   autoFocus = false,
+  onSurface = false,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputRef = useDelayedFocus(autoFocus);
+  const textColor = onSurface ? 'textOnSurface' : 'textOnBackground';
+  const mutedColor = onSurface ? 'textMutedOnSurface' : 'textMutedOnBackground';
   return (
-    <View style={styles.box}>
-      <Icon name="search" color="textMutedOnBackground" />
+    <View style={[styles.box, onSurface && styles.surfaceBox]}>
+      <Icon name="search" color={mutedColor} />
       <TextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMutedOnBackground}
+        placeholderTextColor={colors[mutedColor]}
         selectionColor={colors.selection}
         keyboardAppearance="dark"
         returnKeyType="search"
@@ -40,12 +45,13 @@ export function SearchField({
         ref={inputRef}
         value={query}
         onChangeText={onChangeQuery}
-        style={styles.input}
+        style={[styles.input, { color: colors[textColor] }]}
       />
       {query !== '' && (
         <IconButton
           icon="close"
           variant="plain"
+          color={textColor}
           label={t('common.clearSearch')}
           onPress={() => onChangeQuery('')}
         />
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.controlBackground,
   },
+  surfaceBox: { borderColor: colors.surfaceBorder, backgroundColor: colors.surfaceRaised },
   input: {
     flex: 1,
     minWidth: 0,
@@ -71,7 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     fontFamily: fonts.body,
     fontSize: 16,
-    color: colors.textOnBackground,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -22,6 +22,8 @@ interface TextFieldProps extends Omit<
   maxCodePoints?: number;
   /** True inside a card, sheet or dialog, where the error needs a darker colour. */
   onSurface?: boolean;
+  /** Controls that take two thirds of the field's row. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -30,6 +32,7 @@ export function TextField({
   error,
   maxCodePoints,
   onSurface = false,
+  accessory,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -39,37 +42,41 @@ export function TextField({
   const errorColor = onSurface ? 'statusError' : 'textErrorOnBackground';
   return (
     <View style={styles.field}>
-      <View
-        style={[
-          styles.box,
-          inputProps.multiline && styles.multilineBox,
-          isFocused && styles.focusedBox,
-          error !== undefined && styles.invalidBox,
-        ]}
-      >
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.textMutedOnSurface}
-          selectionColor={colors.selection}
-          keyboardAppearance="dark"
-          // The button above the iOS number pad is otherwise labelled in English.
-          inputAccessoryViewButtonLabel={
-            inputProps.inputMode === 'numeric' ? t('common.done') : undefined
-          }
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          {...inputProps}
-          style={[styles.input, inputProps.multiline ? styles.multilineInput : layout.fill]}
-        />
-        {maxCodePoints !== undefined && (
-          <AppText
-            variant="caption"
-            color={length > maxCodePoints ? 'statusError' : 'textMutedOnSurface'}
-            style={styles.counter}
-          >
-            {`${length}/${maxCodePoints}`}
-          </AppText>
-        )}
+      <View style={layout.row}>
+        {' '}
+        <View
+          style={[
+            styles.box,
+            inputProps.multiline && styles.multilineBox,
+            isFocused && styles.focusedBox,
+            error !== undefined && styles.invalidBox,
+          ]}
+        >
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={colors.textMutedOnSurface}
+            selectionColor={colors.selection}
+            keyboardAppearance="dark"
+            // The button above the iOS number pad is otherwise labelled in English.
+            inputAccessoryViewButtonLabel={
+              inputProps.inputMode === 'numeric' ? t('common.done') : undefined
+            }
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            {...inputProps}
+            style={[styles.input, inputProps.multiline ? styles.multilineInput : layout.fill]}
+          />
+          {maxCodePoints !== undefined && (
+            <AppText
+              variant="caption"
+              color={length > maxCodePoints ? 'statusError' : 'textMutedOnSurface'}
+              style={styles.counter}
+            >
+              {`${length}/${maxCodePoints}`}
+            </AppText>
+          )}
+        </View>
+        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </View>
       {error !== undefined && (
         <View role="alert" style={layout.tightRow}>
@@ -85,7 +92,9 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  accessory: { flex: 2 },
   box: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.md,

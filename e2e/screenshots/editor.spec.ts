@@ -64,11 +64,18 @@ defineScreenshots('outdated list', async ({ page, language, t, capture }) => {
   await page.getByRole('button', { name: t('common.save') }).tap();
   await page.getByRole('button', { name: 'Old Guard' }).tap();
   await capture('unit-removed-profile');
-  await page.getByRole('button', { name: t('common.save') }).tap();
+  await page.getByRole('button', { name: t('common.back') }).tap();
   await page.getByRole('button', { name: t('validation.WARLEADER_MISSING.title') }).tap();
   await capture('validation');
   await page.getByRole('button', { name: /−/ }).first().tap();
   await capture('validation-fix-applied');
+});
+
+defineScreenshots('list over budget', async ({ page, capture }) => {
+  const list = buildSampleList('tuskborn-horde-350', { pointsBudget: 330 });
+  const entries = list.entries.map((entry) => ({ ...entry, isWarleader: false }));
+  await openApp(page, `/lists/${list.id}/validation`, { lists: [{ ...list, entries }] });
+  await capture('validation-over-budget');
 });
 
 defineScreenshots('valid list', async ({ page, capture }) => {

@@ -5,7 +5,7 @@ import type { Language } from '@/logic/ruleset/constants';
 import { localizeText } from '@/logic/ruleset/localization';
 import { buildEntry } from '@/testing/listBuilders';
 
-export const LONG_LIST_NAME = 'La très honorable et redoutée compagnie du gué des Trois Roi';
+const LONG_LIST_NAME = 'La très honorable et redoutée compagnie du gué des Trois Roi';
 
 export function buildSampleList(listId: string, overrides: Partial<WarbandList> = {}): WarbandList {
   const list = sampleLists.find(({ id }) => id === listId);

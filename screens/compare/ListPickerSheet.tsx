@@ -54,7 +54,7 @@ export function ListPickerSheet({
   return (
     <BottomSheet title={title} content="list" onClose={onClose}>
       <View style={styles.block}>
-        <SearchField label={t('lists.search')} query={query} onChangeQuery={setQuery} />
+        <SearchField label={t('lists.search')} query={query} onChangeQuery={setQuery} onSurface />
       </View>
       <FlashList
         data={searchLists(lists, query, ruleset, language)}
@@ -67,11 +67,13 @@ export function ListPickerSheet({
         }
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
       />
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { paddingHorizontal: spacing.xs },
   block: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

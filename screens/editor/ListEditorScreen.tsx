@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DataUpdateNotice } from '@/components/editor/DataUpdateNotice';
 import { ListSummaryPanel } from '@/components/editor/ListSummaryPanel';
@@ -26,10 +26,15 @@ import { EntryMenu } from './EntryMenu';
 import { HistoryButtons } from './HistoryButtons';
 import { RemovalSnackbar } from './RemovalSnackbar';
 
+/** In a shorter window, the summary scrolls away to leave room for the entries. */
+const MIN_HEIGHT_FOR_PINNED_SUMMARY = 700;
+
 export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElement {
   const { t } = useTranslation();
   const { push, goBack } = useScreenNavigation();
   const isCompact = useIsCompact();
+  const { height, fontScale } = useWindowDimensions();
+  const isSummaryPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_SUMMARY;
   const { dataUpdate, dismissDataUpdate } = useDataUpdate(list);
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'notes' | null>(null);
   const [menuEntryId, setMenuEntryId] = useState<string | null>(null);
@@ -39,6 +44,15 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
   const listId = list.id;
   const { warband, totalPoints, modelCount } = evaluation;
   const menuEntry = evaluation.entries.find((entry) => entry.id === menuEntryId);
+
+  const summary = (
+    <ListSummaryPanel
+      warband={warband}
+      totalPoints={totalPoints}
+      pointsBudget={list.pointsBudget}
+      modelCount={modelCount}
+    />
+  );
 
   const footer = (
     <>
@@ -80,15 +94,10 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
       }
       footer={footer}
     >
+      {isSummaryPinned && <View style={[layout.column, styles.pinnedSummary]}>{summary}</View>}
       <ScrollView contentContainerStyle={[layout.column, styles.content]}>
-        {' '}
         <View style={layout.stack}>
-          <ListSummaryPanel
-            warband={warband}
-            totalPoints={totalPoints}
-            pointsBudget={list.pointsBudget}
-            modelCount={modelCount}
-          />
+          {!isSummaryPinned && summary}
           {dataUpdate && <DataUpdateNotice dataUpdate={dataUpdate} onDismiss={dismissDataUpdate} />}
           <ValidationBanner
             evaluation={evaluation}
@@ -129,5 +138,6 @@ export function ListEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
 }
 
 const styles = StyleSheet.create({
+  pinnedSummary: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   content: { paddingTop: spacing.sm, paddingBottom: sizes.snackbarClearance },
 });

@@ -27,7 +27,7 @@ import {
   MIN_POINTS_BUDGET,
 } from '@/logic/lists/limits';
 
-const BUDGET_PRESETS = ['250', '350', '500', '1000'].map((value) => ({ value, label: value }));
+const BUDGET_PRESETS = ['250', '350', '500'].map((value) => ({ value, label: value }));
 
 export function NewListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -88,18 +88,6 @@ export function NewListScreen(): ReactElement {
           error={describeFieldError(nameState.error?.message, t)}
           returnKeyType="done"
         />
-        <SectionHeader title={t('listForm.warband')}>
-          <LinkButton
-            color="textMutedOnBackground"
-            label={t('listForm.browse')}
-            onPress={() => navigation.push('/browse')}
-          />
-        </SectionHeader>
-        <WarbandPicker
-          warbands={warbands}
-          selectedWarband={warband}
-          onSelect={(id) => router.setParams({ warbandId: id })}
-        />
         <SectionHeader
           title={t('listForm.budget')}
           detail={`${MIN_POINTS_BUDGET}–${MAX_POINTS_BUDGET}`}
@@ -113,11 +101,26 @@ export function NewListScreen(): ReactElement {
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
+          accessory={
+            <ChipGroup
+              options={BUDGET_PRESETS}
+              selectedValue={budgetField.value.trim()}
+              onSelect={budgetField.onChange}
+            />
+          }
         />
-        <ChipGroup
-          options={BUDGET_PRESETS}
-          selectedValue={budgetField.value.trim()}
-          onSelect={budgetField.onChange}
+
+        <SectionHeader title={t('listForm.warband')}>
+          <LinkButton
+            color="textMutedOnBackground"
+            label={t('listForm.browse')}
+            onPress={() => navigation.push('/browse')}
+          />
+        </SectionHeader>
+        <WarbandPicker
+          warbands={warbands}
+          selectedWarband={warband}
+          onSelect={(id) => router.setParams({ warbandId: id })}
         />
       </FormScrollView>
       {guard.isConfirmingDiscard && (

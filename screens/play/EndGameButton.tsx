@@ -23,6 +23,7 @@ export function EndGameButton({ listId }: { listId: string }): ReactElement {
       <Button
         label={t('play.endGame.action')}
         icon="sports-score"
+        variant="secondary"
         shape="stacked"
         disabled={!isGameInProgress}
         onPress={() => setIsConfirming(true)}

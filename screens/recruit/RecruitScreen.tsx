@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ArchetypeHeader } from '@/components/recruit/ArchetypeHeader';
 import { describeRecruitBlock } from '@/components/recruit/describeRecruitBlock';
 import { RecruitCard } from '@/components/recruit/RecruitCard';
 import { RemainingPoints } from '@/components/recruit/RemainingPoints';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenList } from '@/components/ui/ScreenList';
+import { ScrollingChipGroup } from '@/components/ui/ScrollingChipGroup';
 import { spacing } from '@/constants/theme';
 import { useListEdits } from '@/hooks/useListEdits';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
@@ -58,23 +58,17 @@ export function RecruitScreen({ list, evaluation }: EvaluatedList): ReactElement
       headerAction={<RemainingPoints totalPoints={totalPoints} pointsBudget={list.pointsBudget} />}
     >
       <View style={[layout.column, styles.filterBar]}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.filters}
-        >
-          <ChipGroup
-            options={[
-              { value: 'all', label: t('recruit.all') },
-              ...archetypes.map((value) => ({
-                value,
-                label: t(`common.archetypeGroups.${value}`),
-              })),
-            ]}
-            selectedValue={filter}
-            onSelect={setFilter}
-          />
-        </ScrollView>
+        <ScrollingChipGroup
+          options={[
+            { value: 'all', label: t('recruit.all') },
+            ...archetypes.map((value) => ({
+              value,
+              label: t(`common.archetypeGroups.${value}`),
+            })),
+          ]}
+          selectedValue={filter}
+          onSelect={setFilter}
+        />
       </View>
       <ScreenList
         key={filter}
@@ -106,6 +100,5 @@ export function RecruitScreen({ list, evaluation }: EvaluatedList): ReactElement
 }
 
 const styles = StyleSheet.create({
-  filterBar: { paddingHorizontal: 0, paddingVertical: spacing.sm },
-  filters: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.lg },
+  filterBar: { paddingVertical: spacing.sm },
 });

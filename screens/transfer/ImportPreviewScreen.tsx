@@ -80,7 +80,7 @@ export function ImportPreviewScreen({ content }: { content: ListContent }): Reac
           </View>
         }
         renderItem={({ item: entry }) => (
-          <Card accessible>
+          <Card accessible invalid={hasEntryError(issues, entry.id)}>
             <EntrySummary
               entry={entry}
               warband={warband}

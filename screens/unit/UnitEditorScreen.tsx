@@ -33,7 +33,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
   const entry = evaluation.entries.find(({ id }) => id === entryId);
   if (!entry) return <NotFoundScreen subject="entry" />;
 
-  const footer = (
+  const footer = entry.profile ? (
     <>
       <EntryCost
         cost={entry.cost}
@@ -49,6 +49,13 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
         grow
       />
     </>
+  ) : (
+    <Button
+      variant="destructive"
+      label={t('common.remove')}
+      onPress={() => goBackAndRun(() => removeEntry(entryId))}
+      grow
+    />
   );
 
   return (
@@ -78,13 +85,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
             icon="person-off"
             title={t('common.removedProfile')}
             message={t('unit.removed.message')}
-          >
-            <Button
-              variant="destructive"
-              label={t('common.remove')}
-              onPress={() => goBackAndRun(() => removeEntry(entryId))}
-            />
-          </MessagePanel>
+          />
         )}
       </ScreenScrollView>
       {openOverlay === 'cost' && (

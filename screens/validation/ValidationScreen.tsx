@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { MessagePanel } from '@/components/ui/MessagePanel';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Snackbar } from '@/components/ui/Snackbar';
 import { IssueCard } from '@/components/validation/IssueCard';
 import { ValidationSummary } from '@/components/validation/ValidationSummary';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useEditHistory } from '@/hooks/useEditHistory';
 import { useListEdits } from '@/hooks/useListEdits';
 import type { EvaluatedList } from '@/hooks/useListEvaluation';
@@ -48,9 +49,32 @@ export function ValidationScreen({ list, evaluation }: EvaluatedList): ReactElem
     edits.undo();
   }
 
+  const validListActions = (
+    <>
+      <Button
+        variant="secondary"
+        shape="stacked"
+        icon="ios-share"
+        label={t('editor.export')}
+        onPress={() => push(`/lists/${list.id}/export`)}
+      />
+      <Button
+        icon="casino"
+        label={t('editor.play')}
+        onPress={() => push(`/lists/${list.id}/play`)}
+        grow
+      />
+    </>
+  );
+
   const { issues } = evaluation;
   return (
-    <Screen title={t('validation.title')} warband={evaluation.warband} onBack={goBack}>
+    <Screen
+      title={t('validation.title')}
+      warband={evaluation.warband}
+      onBack={goBack}
+      footer={evaluation.status === 'valid' && validListActions}
+    >
       <ScreenList
         data={[
           ...buildSection('errors', getErrors(issues)),
@@ -90,11 +114,11 @@ export function ValidationScreen({ list, evaluation }: EvaluatedList): ReactElem
             />
           </View>
         }
-        contentContainerStyle={styles.content}
       />
       {undoStack.at(-1) === listBeforeFix && (
         <Snackbar
           key={undoStack.length}
+          tone="success"
           message={t('validation.fixes.applied')}
           action={{ label: t('common.undo'), onPress: undoFix }}
           onTimeout={() => setListBeforeFix(null)}
@@ -113,5 +137,4 @@ export function ValidationScreen({ list, evaluation }: EvaluatedList): ReactElem
 
 const styles = StyleSheet.create({
   block: { paddingVertical: spacing.sm },
-  content: { paddingBottom: sizes.snackbarClearance },
 });

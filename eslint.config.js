@@ -65,7 +65,7 @@ const MISSING_STATIC_MEMBERS = {
   Intl: ['ListFormat', 'RelativeTimeFormat', 'Locale', 'DisplayNames', 'Segmenter'],
 };
 
-const hermesRules = {
+const phoneRuntimeRules = {
   'no-restricted-globals': [
     'error',
     ...['crypto', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),
@@ -84,6 +84,11 @@ const hermesRules = {
         'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
         '[object.callee.object.name!="Object"][property.name!="next"]',
       message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
+    },
+    {
+      selector:
+        'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=" "]',
+      message: 'On a phone, a string outside a Text component is an error.',
     },
   ],
 };
@@ -109,7 +114,7 @@ module.exports = defineConfig([
       '{app,assets,bootstrap,components,constants,data,hooks,locales,logic,screens,services,store}/**/*.{ts,tsx}',
     ],
     ignores: TEST_FILES,
-    rules: hermesRules,
+    rules: phoneRuntimeRules,
   },
   {
     files: ['logic/**/*.ts'],

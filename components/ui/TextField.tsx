@@ -43,7 +43,6 @@ export function TextField({
   return (
     <View style={styles.field}>
       <View style={layout.row}>
-        {' '}
         <View
           style={[
             styles.box,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,11 +18,12 @@ export function RemovalSnackbar({ list }: { list: WarbandList }): ReactElement |
   const ruleset = useRuleset();
   const { undo } = useListEdits(list.id);
   const { undoStack, redoStack } = useEditHistory(list.id);
+  const isFocused = useIsFocused();
   const [dismissedList, setDismissedList] = useState(list);
 
   const entryIds = new Set(list.entries.map((entry) => entry.id));
   const removedEntry = undoStack.at(-1)?.entries.find((entry) => !entryIds.has(entry.id));
-  if (!removedEntry || redoStack.length > 0 || list === dismissedList) return null;
+  if (!isFocused || !removedEntry || redoStack.length > 0 || list === dismissedList) return null;
   return (
     <Snackbar
       key={removedEntry.id}

@@ -106,7 +106,6 @@ export function HeaderIllustration({
           <Rect {...view} fill={colors.background} opacity={DIM_OPACITY} />
         ) : (
           <>
-            {' '}
             <Path
               d={paths.CASTLE_WINDOWS_PATH}
               stroke={horizonColor}

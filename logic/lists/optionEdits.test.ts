@@ -18,9 +18,15 @@ describe('addOption', () => {
     const entry = buildEntry('champion', { equipmentIds: ['sword', 'helmet'] });
 
     expect(addToEntry(entry, 'equipment', 'great-axe')?.equipmentIds).toEqual([
-      'helmet',
       'great-axe',
+      'helmet',
     ]);
+  });
+
+  it('keeps items in the order in which the profile offers them', () => {
+    const entry = buildEntry('spearman', { equipmentIds: ['spear'] });
+
+    expect(addToEntry(entry, 'equipment', 'shield')?.equipmentIds).toEqual(['shield', 'spear']);
   });
 
   it('keeps the other item of a non-exclusive slot', () => {

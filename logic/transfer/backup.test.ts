@@ -102,6 +102,7 @@ describe('parseBackup', () => {
     ['notes of 2,001 characters', 'notes', { notes: 'a'.repeat(2001) }],
     ['a budget of 2,001', 'pointsBudget', { pointsBudget: 2001 }],
     ['a budget as text', 'pointsBudget', { pointsBudget: '350' }],
+    ['an id with a slash', 'other', { id: 'a/b' }],
     ['an invalid date', 'other', { updatedAt: 'yesterday' }],
     ['201 entries', 'entryCount', { entries: Array(201).fill(buildEntry('archer')) }],
   ])('names the list and the field for %s', (_description, field, changes) => {

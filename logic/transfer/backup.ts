@@ -23,7 +23,8 @@ const versionSchema = z.object({ version: z.int().positive() });
 const bodySchema = z.object({ createdAt: timestampSchema, lists: z.array(z.unknown()) });
 
 const backupListSchema = listContentSchema.extend({
-  id: idSchema,
+  // The id becomes a segment of the list's route.
+  id: idSchema.regex(/^[\w-]+$/),
   notes: notesSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -50,7 +50,7 @@ describe('the preview', () => {
     expect(rows.map((row) => row.props.children)).toEqual([
       'Added as copies',
       'Raiders (copy)',
-      'Already on this phone',
+      'Already on this device',
       'Reserves',
     ]);
   });

@@ -5,6 +5,8 @@ import { useEffect, useRef } from 'react';
 interface ScreenNavigation {
   push(href: Href): void;
   goBack(): void;
+  /** Returns to Lists. */
+  goHome(): void;
   /** Goes back and runs `action` in the same render, so that this screen never shows its result. */
   goBackAndRun(action: () => void): void;
   /** Like `goBackAndRun`, but returns to Lists. */
@@ -50,6 +52,7 @@ export function useScreenNavigation(): ScreenNavigation {
   return {
     push: (href) => leaveScreen(() => router.push(href)),
     goBack: () => goBackAndRun(() => {}),
+    goHome: () => leaveScreen(() => router.dismissTo('/')),
     goBackAndRun,
     goHomeAndRun,
     leaveScreen,

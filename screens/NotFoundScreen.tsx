@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,13 +18,7 @@ export function NotFoundScreen({ subject = 'page' }: NotFoundScreenProps): React
     <Screen
       title={t('common.notFound.title')}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label={t('common.backToLists')}
-          onPress={() => navigation.leaveScreen(() => router.dismissTo('/'))}
-          grow
-        />
-      }
+      footer={<Button label={t('common.backToLists')} onPress={navigation.goHome} grow />}
     >
       <ScreenScrollView>
         <MessagePanel

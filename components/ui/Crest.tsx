@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { getGameIconPath } from '@/assets/getGameIconPath';
 import { CREST, CREST_ICON_TRANSFORM } from '@/constants/crest';
-import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 import { colors, defaultWarbandColors } from '@/constants/theme';
+import { getCrestIconPath } from '@/logic/ruleset/icons';
 import type { Warband } from '@/logic/ruleset/schema';
 
 interface CrestProps {
@@ -15,7 +14,6 @@ interface CrestProps {
 
 export function Crest({ warband, width = 50 }: CrestProps): ReactElement {
   const color = warband ? (warband.color ?? defaultWarbandColors.color) : colors.outlineDisabled;
-  const defaultIcon = warband ? DEFAULT_GAME_ICONS.warband : DEFAULT_GAME_ICONS.unknown;
   return (
     <Svg
       aria-hidden
@@ -33,7 +31,7 @@ export function Crest({ warband, width = 50 }: CrestProps): ReactElement {
       <Path d={CREST.fieldPath} fill={color} />
       <Path d={CREST.shadePath} fill="black" opacity={CREST.shadeOpacity} />
       <Path
-        d={getGameIconPath(warband?.icon, defaultIcon)}
+        d={getCrestIconPath(warband)}
         fill={colors.textOnBackground}
         transform={CREST_ICON_TRANSFORM}
       />

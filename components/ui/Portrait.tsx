@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { getGameIconPath } from '@/assets/getGameIconPath';
 import { GAME_ICON_SIZE } from '@/constants/crest';
-import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 import { colors, defaultWarbandColors, radii } from '@/constants/theme';
+import { getPortraitIconPath } from '@/logic/ruleset/icons';
 import type { Mount, UnitProfile, Warband } from '@/logic/ruleset/schema';
 
 const ICON_SCALE = 0.64;
@@ -16,11 +15,6 @@ interface PortraitProps {
   warband: Warband | null;
   size?: number;
   dimmed?: boolean;
-}
-
-function getDefaultIcon(subject: UnitProfile | Mount | null): string {
-  if (!subject) return DEFAULT_GAME_ICONS.unknown;
-  return 'archetype' in subject ? DEFAULT_GAME_ICONS[subject.archetype] : DEFAULT_GAME_ICONS.mount;
 }
 
 export function Portrait({
@@ -35,10 +29,7 @@ export function Portrait({
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <Svg width={iconSize} height={iconSize} viewBox={`0 0 ${GAME_ICON_SIZE} ${GAME_ICON_SIZE}`}>
-        <Path
-          d={getGameIconPath(subject?.icon, getDefaultIcon(subject))}
-          fill={colors.textOnBackground}
-        />
+        <Path d={getPortraitIconPath(subject)} fill={colors.textOnBackground} />
       </Svg>
     </View>
   );

@@ -1,9 +1,8 @@
-import { getGameIconPath } from '@/assets/getGameIconPath';
-import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
 import { defaultWarbandColors } from '@/constants/theme';
 
 import type { ListEvaluation, WarbandList } from '../lists/types';
 import { STAT_KEYS } from '../ruleset/constants';
+import { getCrestIconPath } from '../ruleset/icons';
 import { localizeText } from '../ruleset/localization';
 import { buildShareLink } from '../transfer/shareLink';
 import { buildExportEntry } from './buildExportEntry';
@@ -33,10 +32,7 @@ export function buildExportDocument(
       ? localizeText(warband.name, language)
       : translate('common.removedWarband'),
     warbandColor: warband?.color ?? defaultWarbandColors.color,
-    crestIconPath: getGameIconPath(
-      warband?.icon,
-      DEFAULT_GAME_ICONS[warband ? 'warband' : 'unknown'],
-    ),
+    crestIconPath: getCrestIconPath(warband),
     points: translate('export.document.points', { totalPoints, pointsBudget: list.pointsBudget }),
     statLabels: STAT_KEYS.map((key) => translate(`common.stats.${key}`)),
     entries: evaluation.entries.map((entry) => buildExportEntry(entry, context)),

@@ -1,10 +1,8 @@
-import { getGameIconPath } from '@/assets/getGameIconPath';
-import { DEFAULT_GAME_ICONS } from '@/constants/gameIcons';
-
 import { getRuleTexts } from '../lists/entryRules';
 import { getOptionName } from '../lists/optionName';
 import type { EvaluatedEntry, OptionKind } from '../lists/types';
 import { STAT_KEYS } from '../ruleset/constants';
+import { getPortraitIconPath } from '../ruleset/icons';
 import { localizeText } from '../ruleset/localization';
 import type { StatLine } from '../ruleset/schema';
 import { lowerCaseFirstLetter } from '../text/letterCase';
@@ -57,7 +55,6 @@ function formatTitle(entry: EvaluatedEntry, { language, translate }: ExportConte
 
 export function buildExportEntry(entry: EvaluatedEntry, context: ExportContext): ExportEntry {
   const { language, translate } = context;
-  const defaultIcon = DEFAULT_GAME_ICONS[entry.profile?.archetype ?? 'unknown'];
   const riderLabel = entry.profile
     ? localizeText(entry.name, language)
     : translate('common.removedProfile');
@@ -67,7 +64,7 @@ export function buildExportEntry(entry: EvaluatedEntry, context: ExportContext):
   return {
     id: entry.id,
     title: formatTitle(entry, context),
-    iconPath: getGameIconPath(entry.profile?.icon, defaultIcon),
+    iconPath: getPortraitIconPath(entry.profile),
     cost: translate('common.points', { count: entry.cost }),
     equipment: getOptionNames(entry, 'equipment', context).map(lowerCaseFirstLetter).join(', '),
     abilities: [skills, spells].filter(Boolean),

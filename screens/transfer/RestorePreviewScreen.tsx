@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,13 +32,7 @@ export function RestorePreviewScreen({
   const lists = getListsToStore(preview.items);
   const hasOtherDataVersion = lists.some((list) => list.dataVersion !== ruleset.info.dataVersion);
 
-  const exitButton = (
-    <Button
-      label={t('common.backToLists')}
-      onPress={() => navigation.leaveScreen(() => router.dismissTo('/'))}
-      grow
-    />
-  );
+  const exitButton = <Button label={t('common.backToLists')} onPress={navigation.goHome} grow />;
 
   if (status === 'saved') {
     return (

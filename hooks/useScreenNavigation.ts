@@ -2,14 +2,20 @@ import { router, useNavigation, type Href } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 
+/** The path of the List editor's file in app/. */
+const EDITOR_ROUTE_NAME = 'lists/[listId]/index';
+
 interface ScreenNavigation {
   push(href: Href): void;
   goBack(): void;
   /** Returns to Lists. */
   goHome(): void;
-  /** Goes back and runs `action` in the same render, so that this screen never shows its result. */
-  goBackAndRun(action: () => void): void;
-  /** Like `goBackAndRun`, but returns to Lists. */
+  /**
+   * Returns to the List editor and runs `action` in the same render, so that this screen never
+   * shows its result.
+   */
+  returnToEditor(listId: string, action?: () => void): void;
+  /** Like `returnToEditor`, but returns to Lists. */
   goHomeAndRun(action: () => void): void;
   /** Runs `action`, which must navigate away from the screen. */
   leaveScreen(action: () => void): void;
@@ -34,11 +40,10 @@ export function useScreenNavigation(): ScreenNavigation {
   }
 
   // `navigation` acts at once, whereas `router` queues its actions until after the next render.
-  function goBackAndRun(action: () => void): void {
+  function returnToEditor(listId: string, action?: () => void): void {
     leaveScreen(() => {
-      if (navigation.canGoBack()) navigation.goBack();
-      else router.replace('/');
-      action();
+      navigation.dispatch(StackActions.popTo(EDITOR_ROUTE_NAME, { listId }));
+      action?.();
     });
   }
 
@@ -51,9 +56,10 @@ export function useScreenNavigation(): ScreenNavigation {
 
   return {
     push: (href) => leaveScreen(() => router.push(href)),
-    goBack: () => goBackAndRun(() => {}),
+    goBack: () =>
+      leaveScreen(() => (navigation.canGoBack() ? navigation.goBack() : router.replace('/'))),
     goHome: () => leaveScreen(() => router.dismissTo('/')),
-    goBackAndRun,
+    returnToEditor,
     goHomeAndRun,
     leaveScreen,
   };

@@ -34,13 +34,14 @@ function buildCatalogue(offers: RecruitOffer[], archetypes: Archetype[]): Catalo
 
 export function RecruitScreen({ list, evaluation }: EvaluatedList): ReactElement {
   const { t } = useTranslation();
-  const { goBack, goBackAndRun } = useScreenNavigation();
+  const { goBack, returnToEditor } = useScreenNavigation();
   const ruleset = useRuleset();
-  const { addEntry } = useListEdits(list.id);
+  const listId = list.id;
+  const { addEntry } = useListEdits(listId);
   const [filter, setFilter] = useState<Archetype | 'all'>('all');
 
   function recruitAndReturn(profile: UnitProfile): void {
-    goBackAndRun(() => addEntry(profile));
+    returnToEditor(listId, () => addEntry(profile));
   }
 
   const { warband, entries, totalPoints } = evaluation;

@@ -24,7 +24,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
   const { t } = useTranslation();
   const localize = useLocalize();
   const isCompact = useIsCompact();
-  const { goBack, goBackAndRun } = useScreenNavigation();
+  const { goBack, returnToEditor } = useScreenNavigation();
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const listId = list.id;
   const { removeEntry } = useListEdits(listId);
@@ -45,7 +45,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
       <Button
         icon={isCompact ? undefined : 'check'}
         label={t('common.save')}
-        onPress={goBack}
+        onPress={() => returnToEditor(listId)}
         grow
       />
     </>
@@ -53,7 +53,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
     <Button
       variant="destructive"
       label={t('common.remove')}
-      onPress={() => goBackAndRun(() => removeEntry(entryId))}
+      onPress={() => returnToEditor(listId, () => removeEntry(entryId))}
       grow
     />
   );
@@ -97,7 +97,7 @@ export function UnitEditorScreen({ list, evaluation }: EvaluatedList): ReactElem
           evaluation={evaluation}
           entry={entry}
           onClose={() => setOpenOverlay(null)}
-          onListEdit={goBackAndRun}
+          onListEdit={(runEdit) => returnToEditor(listId, runEdit)}
         />
       )}
     </Screen>

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openEditor, openValidation } from '@/testing/editorActions';
 import { buildEntry, buildList, buildValidList } from '@/testing/listBuilders';
 import { press, renderApp, typeText } from '@/testing/renderApp';
 
@@ -97,6 +98,28 @@ it('links an issue to its entry', async () => {
   await press('Open Captain');
 
   expect(app.getPathname()).toBe('/lists/raiders/entries/captain');
+});
+
+it('returns to the List editor on Save in a linked entry', async () => {
+  const app = await openEditor(
+    buildList({ entries: [{ ...warleader, mountId: 'griffon' }, spearmen] }),
+  );
+  await openValidation();
+  await press('Open Captain');
+
+  await press('Save');
+
+  expect(app.getPathname()).toBe('/lists/raiders');
+});
+
+it('returns to the List editor after recruiting from an issue', async () => {
+  const app = await openEditor(buildList({ entries: [spearmen] }));
+  await openValidation();
+  await press('Recruit');
+
+  await press(/^Captain/);
+
+  expect(app.getPathname()).toBe('/lists/raiders');
 });
 
 it('changes the budget from a points issue', async () => {
